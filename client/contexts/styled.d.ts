@@ -1,0 +1,10 @@
+import 'styled-components/native';
+import type { Theme } from '@/constants/theme';
+
+declare module 'styled-components/native' {
+  export interface DefaultTheme {
+    isDark: Theme['isDark'];
+    colors: Theme['colors'];
+    zoneColors: Theme['zoneColors'];
+  }
+}
