@@ -10,6 +10,7 @@ import type { TileMapProps } from './map/types';
 import type { MediaLibrary, VideoPlayerProps } from './media/types';
 import type { Sharing } from './sharing/types';
 import type { SqliteDriver } from './sqlite/types';
+import type { ZipArchiver } from './zip/types';
 
 /** The subset of AsyncStorage that the app uses. Each write is atomic. */
 export interface KeyValueStore {
@@ -29,6 +30,7 @@ export interface Adapters {
   mediaLibrary: MediaLibrary;
   sharing: Sharing;
   sqlite: SqliteDriver;
+  zip: ZipArchiver;
   region: Region;
   getCurrentTime: () => Timestamp;
 }

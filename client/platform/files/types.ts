@@ -9,7 +9,7 @@ export interface FileSystem {
   listDirectory(uri: string): Promise<string[]>;
   /** Deletes a file or a directory tree, and accepts one that does not exist. */
   deleteEntry(uri: string): Promise<void>;
-  /** Returns null when the file does not exist. */
+  /** Returns null when the file does not exist, and for a directory. */
   getFileSize(uri: string): Promise<number | null>;
   readBytes(uri: string): Promise<Uint8Array>;
   /** Returns fewer than `byteCount` bytes at the end of the file. */
