@@ -1,0 +1,30 @@
+import type { ActivityType } from '@/types/activity';
+
+/** `icon` is a MaterialCommunityIcons name. `noun` names one workout, and takes a plural "s". */
+export const ACTIVITIES = {
+  running: { label: 'Running', noun: 'run', icon: 'run' },
+  cycling: { label: 'Cycling', noun: 'ride', icon: 'bike' },
+  walking: { label: 'Walking', noun: 'walk', icon: 'walk' },
+  hiking: { label: 'Hiking', noun: 'hike', icon: 'hiking' },
+  swimming: { label: 'Swimming', noun: 'swim', icon: 'swim' },
+  strength: { label: 'Gym', noun: 'gym workout', icon: 'dumbbell' },
+  hiit: { label: 'HIIT', noun: 'HIIT workout', icon: 'timer-outline' },
+  yoga: { label: 'Yoga', noun: 'yoga workout', icon: 'yoga' },
+  pilates: { label: 'Pilates', noun: 'Pilates workout', icon: 'gymnastics' },
+  rowing: { label: 'Rowing', noun: 'row', icon: 'rowing' },
+  paddling: { label: 'Paddling', noun: 'paddle', icon: 'kayaking' },
+  elliptical: { label: 'Elliptical', noun: 'elliptical workout', icon: 'orbit-variant' },
+  stairClimbing: { label: 'Stairs', noun: 'stair workout', icon: 'stairs' },
+  climbing: { label: 'Climbing', noun: 'climb', icon: 'carabiner' },
+  skiing: { label: 'Skiing', noun: 'ski outing', icon: 'ski' },
+  snowboarding: { label: 'Snowboarding', noun: 'snowboard outing', icon: 'snowboard' },
+  skating: { label: 'Skating', noun: 'skate', icon: 'skate' },
+  racketSports: { label: 'Racket sports', noun: 'game', icon: 'tennis' },
+  teamSports: { label: 'Team sports', noun: 'game', icon: 'soccer' },
+  martialArts: { label: 'Martial arts', noun: 'martial arts workout', icon: 'karate' },
+  dance: { label: 'Dance', noun: 'dance workout', icon: 'dance-ballroom' },
+  golf: { label: 'Golf', noun: 'round', icon: 'golf' },
+  wheelchair: { label: 'Wheelchair', noun: 'wheelchair workout', icon: 'wheelchair-accessibility' },
+  multisport: { label: 'Multisport', noun: 'multisport workout', icon: 'podium' },
+  other: { label: 'Other', noun: 'workout', icon: 'heart-pulse' },
+} as const satisfies Record<ActivityType, { label: string; noun: string; icon: string }>;

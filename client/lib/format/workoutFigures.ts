@@ -1,0 +1,35 @@
+import type { WorkoutListItem } from '@/types/workout';
+import { calculatePaceSecPerM, usesSpeed } from '../pace';
+import type { Locale } from './numbers';
+import {
+  formatDistance,
+  formatDuration,
+  formatEnergy,
+  formatHeartRate,
+  formatPace,
+  type Quantity,
+} from './quantities';
+
+export interface LabelledQuantity extends Quantity {
+  label: string;
+}
+
+type Figures = Pick<
+  WorkoutListItem,
+  'activityType' | 'durationSec' | 'distanceM' | 'energyKcal' | 'avgHr' | 'maxHr'
+>;
+
+/** Returns the figures that a workout has, most important first. */
+export function formatWorkoutFigures(workout: Figures, locale: Locale): LabelledQuantity[] {
+  const { activityType, durationSec, distanceM, energyKcal, avgHr, maxHr } = workout;
+  const paceSecPerM = calculatePaceSecPerM(durationSec, distanceM);
+  const paceLabel = usesSpeed(activityType) ? 'Avg speed' : 'Avg pace';
+  return [
+    distanceM !== null && { label: 'Distance', ...formatDistance(distanceM, activityType, locale) },
+    { label: 'Duration', value: formatDuration(durationSec) },
+    paceSecPerM !== null && { label: paceLabel, ...formatPace(paceSecPerM, activityType, locale) },
+    energyKcal !== null && { label: 'Energy', ...formatEnergy(energyKcal, locale) },
+    avgHr !== null && { label: 'Avg heart rate', ...formatHeartRate(avgHr) },
+    maxHr !== null && { label: 'Max heart rate', ...formatHeartRate(maxHr) },
+  ].filter((figure) => figure !== false);
+}

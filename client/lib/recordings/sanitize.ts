@@ -1,0 +1,94 @@
+import {
+  MAX_WORKOUT_DISTANCE_M,
+  MAX_WORKOUT_DURATION_SEC,
+  MAX_WORKOUT_ENERGY_KCAL,
+} from '@/constants/limits';
+import { ACTIVITY_TYPES } from '@/types/activity';
+import type { HrSample, Measurements, RecordingTotals, RoutePoint } from '@/types/recording';
+import { getDeviceUtcOffsetSec, MS_PER_DAY, MS_PER_SEC } from '../time';
+
+type Interval = Pick<Measurements, 'start' | 'end'>;
+
+const LATEST_START = Date.UTC(2100, 0);
+const MAX_UTC_OFFSET_SEC = 18 * 3600;
+const MAX_ALTITUDE_M = 20_000;
+// Sensors report 0 and 255 for "no reading".
+const MAX_BPM = 254;
+
+/** Returns null for a value outside the range, NaN included. */
+function keepInRange(value: number | null, min: number, max: number): number | null {
+  return value !== null && value >= min && value <= max ? value : null;
+}
+
+function sanitizeBpm(bpm: number | null): number | null {
+  return bpm === null ? null : keepInRange(Math.round(bpm), 1, MAX_BPM);
+}
+
+export function sanitizeTotals(totals: RecordingTotals): RecordingTotals {
+  return {
+    distanceM: keepInRange(totals.distanceM, 1, MAX_WORKOUT_DISTANCE_M),
+    energyKcal: keepInRange(totals.energyKcal, 0.5, MAX_WORKOUT_ENERGY_KCAL),
+    avgHr: sanitizeBpm(totals.avgHr),
+    maxHr: sanitizeBpm(totals.maxHr),
+  };
+}
+
+/** Repairs or drops each impossible value. Returns null when `start` is unusable. */
+export function sanitizeMeasurements(
+  measurements: Measurements,
+): (Measurements & { utcOffsetSec: number }) | null {
+  const start = keepInRange(Math.round(measurements.start), 1, LATEST_START);
+  if (start === null) return null;
+
+  const keepDuration = (sec: number): number | null =>
+    keepInRange(sec, 0, MAX_WORKOUT_DURATION_SEC);
+  const elapsedSec = keepDuration((measurements.end - start) / MS_PER_SEC);
+  const durationSec = keepDuration(measurements.durationSec) ?? elapsedSec ?? 0;
+  const { activityType, utcOffsetSec } = measurements;
+  return {
+    ...sanitizeTotals(measurements),
+    activityType: ACTIVITY_TYPES.includes(activityType) ? activityType : 'other',
+    start,
+    end: start + Math.round((elapsedSec ?? durationSec) * MS_PER_SEC),
+    durationSec: Math.round(durationSec),
+    utcOffsetSec:
+      keepInRange(utcOffsetSec, -MAX_UTC_OFFSET_SEC, MAX_UTC_OFFSET_SEC) ??
+      getDeviceUtcOffsetSec(start),
+  };
+}
+
+function sortByTime<Item extends { time: number }>(items: Item[]): Item[] {
+  // Sorting costs far more than this check on Hermes, and sources are nearly always in order.
+  const isSorted = items.every((item, index) => item.time <= (items[index + 1]?.time ?? Infinity));
+  return isSorted ? items : items.sort((a, b) => a.time - b.time);
+}
+
+/** Keeps every point that has a real position and a time within a day of the workout. */
+export function sanitizeRoute(
+  points: readonly RoutePoint[],
+  { start, end }: Interval,
+): RoutePoint[] {
+  const earliest = start - MS_PER_DAY;
+  const latest = end + MS_PER_DAY;
+  const route: RoutePoint[] = [];
+  for (const point of points) {
+    const { lat, lon, altM, time } = point;
+    const isOnEarth = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
+    const hasFix = lat !== 0 || lon !== 0;
+    if (!(isOnEarth && hasFix && time >= earliest && time <= latest)) continue;
+    const isAltitudeValid = altM === null || (altM >= -MAX_ALTITUDE_M && altM <= MAX_ALTITUDE_M);
+    route.push(isAltitudeValid ? point : { ...point, altM: null });
+  }
+  return sortByTime(route);
+}
+
+export function sanitizeHeartRate(
+  samples: readonly HrSample[],
+  { start, end }: Interval,
+): HrSample[] {
+  return sortByTime(
+    samples
+      .map(({ time, bpm }) => ({ time: Math.round(time), bpm: Math.round(bpm) }))
+      .filter(({ time, bpm }) => bpm > 0 && bpm <= MAX_BPM && time >= start && time <= end),
+  );
+}

@@ -1,0 +1,25 @@
+/** An observable value, shaped for React's `useSyncExternalStore`. */
+export interface ReadonlyStore<State> {
+  getState: () => State;
+  subscribe: (listener: () => void) => () => void;
+}
+
+export interface Store<State> extends ReadonlyStore<State> {
+  setState: (state: State) => void;
+}
+
+export function createStore<State>(initialState: State): Store<State> {
+  let state = initialState;
+  const listeners = new Set<() => void>();
+  return {
+    getState: () => state,
+    setState(nextState) {
+      state = nextState;
+      for (const listener of listeners) listener();
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
