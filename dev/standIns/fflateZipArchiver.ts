@@ -1,4 +1,4 @@
-import { unzipSync, zipSync, type UnzipFileInfo, type Unzipped } from 'fflate';
+import { unzipSync, zipSync, type UnzipFileInfo, type Zippable } from 'fflate';
 import type { FileSystem } from '@/platform/files/types';
 import type { ZipArchiver } from '@/platform/zip/types';
 import { createZipEntry } from '@/platform/zip/zipEntry';
@@ -48,7 +48,7 @@ export function createFflateZipArchiver(fileSystem: FileSystem): ZipArchiver {
     async createArchive(sourceUris, archiveUri, onProgress) {
       const sources = await Promise.all(sourceUris.map((uri) => listSourceFiles(fileSystem, uri)));
       const files = sources.flat();
-      const contentByPath: Unzipped = {};
+      const contentByPath: Zippable = {};
       for (const [index, { uri, path }] of files.entries()) {
         contentByPath[path] = await fileSystem.readBytes(uri);
         onProgress?.((index + 1) / files.length);

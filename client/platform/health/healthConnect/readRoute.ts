@@ -1,0 +1,20 @@
+import { requestExerciseRoute } from 'react-native-health-connect';
+import type { RouteResult } from '../types';
+import { isRouteDenialError, throwStoreError } from './errors';
+import { convertRoute, type NativeLocation, type Session } from './session';
+
+export function readRoute(session: Session): RouteResult {
+  const { type, route } = session.exerciseRoute;
+  return type === 'CONSENT_REQUIRED' ? { status: 'consentRequired' } : convertRoute(session, route);
+}
+
+/** Shows Health Connect's consent dialog when the session's route needs it. */
+export async function requestRoute(session: Session): Promise<RouteResult> {
+  if (session.exerciseRoute.type !== 'CONSENT_REQUIRED') return readRoute(session);
+  try {
+    const locations: unknown = await requestExerciseRoute(session.metadata.id);
+    return convertRoute(session, locations as NativeLocation[]);
+  } catch (error) {
+    return isRouteDenialError(error) ? { status: 'consentRequired' } : throwStoreError(error);
+  }
+}

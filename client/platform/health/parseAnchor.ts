@@ -1,0 +1,11 @@
+import type { ZodType } from 'zod';
+
+/** Returns null for a missing, corrupt or foreign anchor, so that the caller starts a full read. */
+export function parseAnchor<Cursor>(anchor: string | null, schema: ZodType<Cursor>): Cursor | null {
+  if (anchor === null) return null;
+  try {
+    return schema.parse(JSON.parse(anchor));
+  } catch {
+    return null;
+  }
+}
