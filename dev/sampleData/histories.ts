@@ -3,6 +3,7 @@ import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { subWeeks } from 'date-fns/subWeeks';
+import { MS_PER_HOUR } from '@/lib/time';
 import type { Timestamp } from '@/types/time';
 import { PROFILES } from './profiles';
 import { createRandom } from './random';
@@ -13,7 +14,6 @@ import { createSampleWorkout } from './workouts';
 export { SAMPLE_LOCATIONS } from './locations';
 export { createSampleWorkout };
 
-const HOUR_MS = 3_600_000;
 const MAX_SEED = 2 ** 30;
 
 const DEMO_WEEK_COUNT = 156;
@@ -65,7 +65,7 @@ export function createDemoHistory(currentTime: Timestamp): SampleWorkout[] {
     .filter(({ workout }) => workout.start < today);
   const morningRun = createSampleWorkout({
     kind: 'easyRun',
-    start: today + 6.7 * HOUR_MS,
+    start: today + 6.7 * MS_PER_HOUR,
     seed: 1,
     speedFactor: 1.02,
   });
@@ -96,7 +96,7 @@ export function createLargeHistory(options: LargeHistoryOptions): SampleWorkout[
     const isDetailed = index < detailedCount;
     return createSampleWorkout({
       kind: random.pickItem(isDetailed ? LARGE_OUTDOOR_KINDS : LARGE_KINDS),
-      start: today + (startHour - 24 * dayOffset) * HOUR_MS,
+      start: today + (startHour - 24 * dayOffset) * MS_PER_HOUR,
       seed: random.getInteger(0, MAX_SEED),
       sampleCounts: isDetailed ? { route: 3000, heartRate: 700 } : { route: 0, heartRate: 0 },
     });

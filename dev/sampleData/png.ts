@@ -1,6 +1,6 @@
 import { gzipSync, strToU8, zlibSync } from 'fflate';
+import { concatenateBytes } from '@/lib/recordingFiles/bytes';
 import type { Bitmap } from './bitmap';
-import { concatenateBytes } from './bytes';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 /** Bit depth 8, RGB, deflate, standard filters, no interlacing. */

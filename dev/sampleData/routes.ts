@@ -1,3 +1,4 @@
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@/lib/geo';
 import type { Coordinate, RoutePoint } from '@/types/recording';
 import { getEffort } from './effort';
 import { calculateLength, createLoop, type Vector } from './loops';
@@ -6,7 +7,6 @@ import { createRandom, type Random } from './random';
 import { createSampleTimes, type SampleTime, type Timeline } from './timeline';
 import type { SampleKind } from './types';
 
-const METRES_PER_DEGREE = 111_195;
 const SPEED_GAIN_PER_EFFORT = 0.42;
 const HILL_HEIGHT_M: Record<Surface, number> = { street: 16, mixed: 30, trail: 85 };
 
@@ -78,7 +78,7 @@ export function createRoute(options: RouteOptions): RoutePoint[] {
       : sum;
   }, 0);
   const latScale = distanceM / sampledLengthM / METRES_PER_DEGREE;
-  const lonScale = latScale / Math.cos((origin.lat * Math.PI) / 180);
+  const lonScale = latScale / Math.cos(origin.lat * RADIANS_PER_DEGREE);
 
   return points.map((point) => ({
     lat: roundToDecimals(origin.lat + point.y * latScale, 7),

@@ -1,4 +1,4 @@
-export function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
+export function concatenateBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {

@@ -1,0 +1,58 @@
+import { MS_PER_DAY } from '@/lib/time';
+import type { Coordinate, HrSample, RoutePoint } from '@/types/recording';
+import { sliceByTime, sortByTime } from './timeSeries';
+import type { RawPoint, TimedPoint } from './types';
+
+/** 255 is the marker for a missing value. */
+export const MAX_BPM = 254;
+const MAX_ALTITUDE_M = 12_000;
+const CLOCK_ERROR_THRESHOLD_MS = 180 * MS_PER_DAY;
+
+/** Sorts by time, and drops points without one or from before the device set its clock. */
+export function selectTimedPoints(rawPoints: RawPoint[]): TimedPoint[] {
+  const points = sortByTime(rawPoints);
+  const median = points[Math.floor(points.length / 2)];
+  if (!median) return [];
+  return sliceByTime(
+    points,
+    median.time - CLOCK_ERROR_THRESHOLD_MS,
+    median.time + CLOCK_ERROR_THRESHOLD_MS,
+  );
+}
+
+/** An absent position is not corrupt; an unparsable or out-of-range one is. */
+export function hasCorruptPosition({ lat, lon }: RawPoint): boolean {
+  return !(Math.abs(lat ?? 0) <= 90 && Math.abs(lon ?? 0) <= 180);
+}
+
+function hasPosition(point: TimedPoint): point is TimedPoint & Coordinate {
+  if (point.lat === undefined || point.lon === undefined || hasCorruptPosition(point)) return false;
+  // Devices write 0,0 when they have no fix.
+  return point.lat !== 0 || point.lon !== 0;
+}
+
+export function extractRoute(points: TimedPoint[]): RoutePoint[] {
+  let segmentIndex = -1;
+  let previousSegmentId: number | undefined;
+  return points.filter(hasPosition).map(({ lat, lon, altM, time, segmentId }) => {
+    if (segmentId !== previousSegmentId) segmentIndex++;
+    previousSegmentId = segmentId;
+    const hasAltitude = altM !== undefined && Math.abs(altM) <= MAX_ALTITUDE_M;
+    return { lat, lon, altM: hasAltitude ? altM : null, time, segmentIndex };
+  });
+}
+
+export function extractHeartRateSamples(points: Pick<TimedPoint, 'time' | 'bpm'>[]): HrSample[] {
+  return points
+    .map(({ time, bpm }) => ({ time, bpm: Math.round(bpm ?? 0) }))
+    .filter(({ bpm }) => bpm > 0 && bpm <= MAX_BPM);
+}
+
+/** Sums the time within segments. */
+export function calculateActiveSec(points: TimedPoint[]): number {
+  const activeMs = points.reduce((sum, point, index) => {
+    const previous = points[index - 1];
+    return previous?.segmentId === point.segmentId ? sum + point.time - previous.time : sum;
+  }, 0);
+  return activeMs / 1000;
+}
