@@ -108,6 +108,15 @@ describe('in the background', () => {
     await expect(store.getTotals('run')).rejects.toMatchObject({ code: 'locked' });
   });
 
+  it('rejects a withheld route with locked, so that it is read again later', async () => {
+    const exerciseRoute = { type: 'CONSENT_REQUIRED', route: [] };
+    saveSession({ id: 'run', start: START, end: END, exerciseRoute });
+    healthConnect.grantedTypes.push('BackgroundAccessPermission');
+    AppState.currentState = 'background';
+
+    await expect(store.getRoute('run')).rejects.toMatchObject({ code: 'locked' });
+  });
+
   it('discards a read during which the user left the app', async () => {
     healthConnect.onRead = () => {
       AppState.currentState = 'background';
