@@ -1,4 +1,4 @@
-import { MS_PER_DAY } from '@/lib/time';
+import { MS_PER_DAY, MS_PER_HOUR } from '@/lib/time';
 import type { Coordinate, HrSample, RoutePoint } from '@/types/recording';
 import { sliceByTime, sortByTime } from './timeSeries';
 import type { RawPoint, TimedPoint } from './types';
@@ -6,11 +6,23 @@ import type { RawPoint, TimedPoint } from './types';
 /** 255 is the marker for a missing value. */
 export const MAX_BPM = 254;
 const MAX_ALTITUDE_M = 12_000;
+const MAX_NEIGHBOUR_GAP_MS = 12 * MS_PER_HOUR;
 const CLOCK_ERROR_THRESHOLD_MS = 180 * MS_PER_DAY;
 
-/** Sorts by time, and drops points without one or from before the device set its clock. */
+/** Such a point has a corrupt time, or is the last fix of an earlier recording. */
+function isIsolated({ time }: TimedPoint, index: number, points: TimedPoint[]): boolean {
+  const gapBeforeMs = time - (points[index - 1]?.time ?? -Infinity);
+  const gapAfterMs = (points[index + 1]?.time ?? Infinity) - time;
+  return Math.min(gapBeforeMs, gapAfterMs) > MAX_NEIGHBOUR_GAP_MS;
+}
+
+/** Sorts by time, and drops points that have none, are isolated or come from an unset clock. */
 export function selectTimedPoints(rawPoints: RawPoint[]): TimedPoint[] {
-  const points = sortByTime(rawPoints);
+  const sortedPoints = sortByTime(rawPoints);
+  const connectedPoints = sortedPoints.filter(
+    (point, index) => !isIsolated(point, index, sortedPoints),
+  );
+  const points = connectedPoints.length > 0 ? connectedPoints : sortedPoints;
   const median = points[Math.floor(points.length / 2)];
   if (!median) return [];
   return sliceByTime(

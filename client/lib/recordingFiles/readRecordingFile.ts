@@ -7,6 +7,7 @@ import { REFUSAL_REASONS, RefusalError } from './refusals';
 import { resolveRecording } from './resolveRecording';
 import { createScheduler, type Scheduler } from './scheduler';
 import type { FileContent } from './types';
+import { checkPointCount } from './xml/checkPointCount';
 import { readXml } from './xml/readXml';
 
 /** `recovered`: part of the file was unreadable. `reason` is a sentence for the athlete. */
@@ -21,8 +22,10 @@ async function readContent(bytes: Uint8Array, scheduler: Scheduler): Promise<Fil
   const headerBytes = readChunks(bytes).next().value;
   if (!headerBytes) throw new RefusalError('damaged');
   if (isZipArchive(headerBytes)) throw new RefusalError('nestedArchive');
-  const readFormat = isFitFile(headerBytes) ? readFit : readXml;
-  return readFormat(readChunks(bytes), scheduler);
+  if (isFitFile(headerBytes)) return readFit(readChunks(bytes), scheduler);
+
+  await checkPointCount(bytes, scheduler);
+  return readXml(readChunks(bytes), scheduler);
 }
 
 async function resolveContent(

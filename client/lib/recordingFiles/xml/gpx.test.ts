@@ -82,6 +82,15 @@ it('sorts points that are listed newest first', async () => {
   expect(await readSegments([[...points].reverse()])).toEqual(await readText(gpxText));
 });
 
+it('drops the points from before the device set its clock', async () => {
+  const { recordings } = await readSegments([
+    createFilePoints(3, -SAMPLE_FILE_START / 1000),
+    points,
+  ]);
+
+  expect(recordings).toMatchObject([{ start: SAMPLE_FILE_START, durationSec: 10 }]);
+});
+
 it('keeps the UTC offset that the times state', async () => {
   const { recordings } = await readText(gpxText.replaceAll('Z<', '+02:00<'));
 
@@ -107,7 +116,7 @@ it('treats a heart rate of 0 as missing', async () => {
 it.each([
   ['is cut short', gpxText.slice(0, gpxText.lastIndexOf('</trkpt>'))],
   ['has no time', gpxText.replace(/<time>.*?<\/time>/, '')],
-  ['is dated 1970', gpxText.replace('2026-07-01', '1970-01-01')],
+  ['is a day before the rest', gpxText.replace('2026-07-01', '2026-06-30')],
   ['has a latitude above 90', gpxText.replace('lat="48', 'lat="148')],
   ['has an unquoted latitude', gpxText.replace(/lat="(.*?)"/, 'lat=$1')],
 ])('recovers the other points when one %s', async (_, text) => {
@@ -123,7 +132,7 @@ it.each([
   ['waypoints', formatGpx('<wpt lat="1" lon="1"/>')],
   ['invalidTimes', gpxText.replaceAll('2026-07-01T', '01/07/2026 ')],
   ['invalidDate', gpxText.replaceAll('2026-07-01', '1970-01-01')],
-  ['tooLong', gpxText.replace('2026-07-01', '2026-06-01')],
+  ['tooLong', formatGpx(formatGpxTrack([points, createFilePoints(11, 15 * 86_400)]))],
   ['noWorkout', formatGpx(formatGpxTrack([createFilePoints(1)]))],
   ['damaged', gpxText.slice(0, gpxText.indexOf('<trkpt'))],
 ])('refuses with %s (case %#)', async (code, text) => {
