@@ -30,7 +30,15 @@ export interface PickedDocument {
   byteCount: number | null;
 }
 
+/** A directory outside the app that the user chose. */
+export interface PickedDestination {
+  /** Copies a file there under its own name. Rejects instead of replacing an existing file. */
+  saveFile(sourceUri: string): Promise<void>;
+}
+
 export interface DocumentPicker {
   /** Resolves to an empty array when the user cancels. */
   pickDocuments(options: { allowsMultiple: boolean }): Promise<PickedDocument[]>;
+  /** Resolves to null when the user cancels. */
+  pickDestination(): Promise<PickedDestination | null>;
 }
