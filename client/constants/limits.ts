@@ -1,6 +1,8 @@
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_TAG_NAME_LENGTH = 30;
 export const MAX_VENUE_NAME_LENGTH = 50;
+/** A shorter route is neither drawn nor exported. */
+export const MIN_ROUTE_POINT_COUNT = 2;
 export const MAX_MEDIA_COUNT = 20;
 export const MAX_VIDEO_DURATION_SEC = 300;
 

@@ -4,6 +4,9 @@ export interface ThemeColors {
   background: string;
   surface: string;
   surfaceRaised: string;
+  /** The ground of a sheet or a dialog. */
+  sheet: string;
+  input: string;
   border: string;
   text: string;
   textMuted: string;
@@ -31,6 +34,8 @@ export const LIGHT_THEME: Theme = {
     background: '#FFFFFF',
     surface: '#F3F5F2',
     surfaceRaised: '#E4EAE3',
+    sheet: '#FFFFFF',
+    input: '#F3F5F2',
     border: '#D5DDD5',
     text: '#14201A',
     textMuted: '#56635B',
@@ -50,6 +55,8 @@ export const DARK_THEME: Theme = {
     background: BRAND_COLORS.deepGreen,
     surface: '#13271C',
     surfaceRaised: '#1E382A',
+    sheet: '#13271C',
+    input: '#1E382A',
     border: '#2D4D38',
     text: '#ECEDEE',
     textMuted: '#A3B0A8',
@@ -108,6 +115,8 @@ export const TYPOGRAPHY = {
     lineHeight: 16,
     letterSpacing: 0,
   },
+  overline: { fontFamily: FONT_FAMILIES.semibold, fontSize: 12, lineHeight: 16, letterSpacing: 1 },
+  chart: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, lineHeight: 14, letterSpacing: 0 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 12, lineHeight: 16, letterSpacing: 0 },
 } as const;
 

@@ -13,6 +13,7 @@ export interface Database {
   runQuery<Result>(task: DatabaseTask<Result>): Promise<Result>;
   /** Rolls back when `task` rejects. */
   runTransaction<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  exportDatabase(targetUri: string): Promise<void>;
   /** Waits for the queued tasks. */
   close(): Promise<void>;
 }
@@ -71,6 +72,7 @@ export async function openDatabase(driver: SqliteDriver, uri: string): Promise<D
   return {
     runQuery: (task) => enqueueTask(() => task(orm)),
     runTransaction: (task) => enqueueTask(() => executeTransaction(connection, () => task(orm))),
+    exportDatabase: (targetUri) => enqueueTask(() => connection.exportDatabase(targetUri)),
     close: () => enqueueTask(() => connection.close()),
   };
 }

@@ -20,8 +20,16 @@ export function toLocalTime(time: Timestamp, utcOffsetSec: number): LocalTime {
   return new Date(time + utcOffsetSec * MS_PER_SEC).toISOString().slice(11, 16);
 }
 
+export function getLocalHour(time: Timestamp, utcOffsetSec: number): number {
+  return new Date(time + utcOffsetSec * MS_PER_SEC).getUTCHours();
+}
+
 export function toDeviceDate(time: Timestamp): LocalDate {
   return toLocalDate(time, getDeviceUtcOffsetSec(time));
+}
+
+export function toDeviceTime(time: Timestamp): LocalTime {
+  return toLocalTime(time, getDeviceUtcOffsetSec(time));
 }
 
 export function toDeviceTimestamp(date: LocalDate, time: LocalTime): Timestamp {
@@ -69,6 +77,26 @@ export function getDayOfMonth(date: LocalDate): number {
 
 export function getYearRange(year: number): DateRange {
   return { from: `${year}-01-01`, until: `${year + 1}-01-01` };
+}
+
+/** Always includes `lastYear`. */
+export function listYearsDescending(firstYear: number, lastYear: number): number[] {
+  return Array.from(
+    { length: Math.max(lastYear - firstYear, 0) + 1 },
+    (_, index) => lastYear - index,
+  );
+}
+
+/** Lists the whole weeks that cover a month, with null for each day of another month. */
+export function listCalendarWeeks(monthStart: LocalDate): (LocalDate | null)[][] {
+  const leadingCount = getWeekday(monthStart);
+  const dayCount = countDaysBetween(monthStart, addMonths(monthStart, 1));
+  return Array.from({ length: Math.ceil((leadingCount + dayCount) / 7) }, (_week, weekIndex) =>
+    Array.from({ length: 7 }, (_day, weekday) => {
+      const dayIndex = weekIndex * 7 + weekday - leadingCount;
+      return dayIndex >= 0 && dayIndex < dayCount ? addDays(monthStart, dayIndex) : null;
+    }),
+  );
 }
 
 export function listMonthStarts(year: number): LocalDate[] {

@@ -11,7 +11,7 @@ export interface HrHistogram {
 /** Who reported a recording, and under which identifiers. */
 export interface RecordingIdentity {
   origin: RecordingOrigin;
-  /** The writing app's identifier, or a file's content hash. */
+  /** The writing app's identifier, or a fingerprint of a file's content. */
   sourceId: string;
   sourceName: string;
   healthUuid: string | null;
@@ -19,12 +19,23 @@ export interface RecordingIdentity {
   externalId: string | null;
 }
 
-/** A sanitized recording that is about to be stored. */
-export interface IncomingRecording extends RecordingIdentity, Measurements {
-  utcOffsetSec: number;
+/** A recording as its source reported it, after sanitizing. */
+export interface ReportedRecording extends RecordingIdentity, Measurements {
   hasDeviceTotals: boolean;
   /** The health store read in which this installation last saw it; null after a restore. */
   healthReadId: string | null;
+}
+
+/** A recording whose UTC offset is decided, ready to be stored. */
+export interface IncomingRecording extends ReportedRecording {
+  utcOffsetSec: number;
+}
+
+export interface ManualWorkout extends Pick<
+  Measurements,
+  'activityType' | 'start' | 'durationSec' | 'distanceM' | 'energyKcal'
+> {
+  note: string;
 }
 
 /** What one source reported for a workout. */
@@ -47,6 +58,7 @@ export interface Recording extends IncomingRecording {
 export interface Corrections {
   correctedActivityType: ActivityType | null;
   correctedDurationSec: number | null;
+  /** 0 removes the distance. */
   correctedDistanceM: number | null;
 }
 

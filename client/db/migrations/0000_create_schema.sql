@@ -192,7 +192,10 @@ CREATE TABLE `workouts` (
 );
 --> statement-breakpoint
 CREATE INDEX `workouts_timeline` ON `workouts` (`localDate`,`start`,`id`,`weekStart`,`activityType`,`durationSec`,`distanceM`);--> statement-breakpoint
-CREATE INDEX `workouts_activity` ON `workouts` (`activityType`,`localDate`,`start`,`id`,`durationSec`,`distanceM`,`climbM`);--> statement-breakpoint
+CREATE INDEX `workouts_activity` ON `workouts` (`activityType`,`localDate`,`start`,`id`,`durationSec`,`distanceM`,`weekStart`);--> statement-breakpoint
+CREATE INDEX `workouts_longest_distance` ON `workouts` (`activityType`,`distanceM`);--> statement-breakpoint
+CREATE INDEX `workouts_longest_duration` ON `workouts` (`activityType`,`durationSec`);--> statement-breakpoint
+CREATE INDEX `workouts_biggest_climb` ON `workouts` (`activityType`,`climbM`);--> statement-breakpoint
 CREATE INDEX `workouts_start` ON `workouts` (`start`);--> statement-breakpoint
 CREATE INDEX `workouts_max_hr` ON `workouts` (`maxHr`);--> statement-breakpoint
 CREATE INDEX `workouts_venue` ON `workouts` (`venueId`);--> statement-breakpoint

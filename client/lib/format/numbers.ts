@@ -30,3 +30,7 @@ export function pluralizeNoun(count: number, noun: string): string {
 export function formatCount(count: number, noun: string, region: Region): string {
   return `${formatNumber(count, region)} ${pluralizeNoun(count, noun)}`;
 }
+
+export function formatMediaCount(count: number, region: Region): string {
+  return count === 1 ? '1 photo or video' : `${formatNumber(count, region)} photos and videos`;
+}

@@ -62,18 +62,26 @@ export function formatTotalDuration(durationSec: number, locale: Locale): Quanti
   return { value: formatNumber(hours, locale, hours < 100 ? 1 : 0), unit: 'h' };
 }
 
-/** One workout's distance: "10.02 km", or "1,500 m" for a swim. */
+interface DistanceUnit {
+  unit: string;
+  lengthM: number;
+  fractionDigits: number;
+}
+
+/** The unit in which one workout's distance is shown and typed. */
+export function getDistanceUnit(activityType: ActivityType, { units }: Locale): DistanceUnit {
+  if (activityType === 'swimming') return { ...POOL_UNITS[units], fractionDigits: 0 };
+  return { unit: units, lengthM: METRES_PER_UNIT[units], fractionDigits: 2 };
+}
+
+/** "10.02 km", or "1,500 m" for a swim. */
 export function formatDistance(
   distanceM: number,
   activityType: ActivityType,
   locale: Locale,
 ): Quantity {
-  if (activityType === 'swimming') {
-    const { unit, lengthM } = POOL_UNITS[locale.units];
-    return { value: formatNumber(distanceM / lengthM, locale), unit };
-  }
-  const { units } = locale;
-  return { value: formatNumber(distanceM / METRES_PER_UNIT[units], locale, 2), unit: units };
+  const { unit, lengthM, fractionDigits } = getDistanceUnit(activityType, locale);
+  return { value: formatNumber(distanceM / lengthM, locale, fractionDigits), unit };
 }
 
 /** A sum of distances: "86.9 km" or "2,106 km". */
@@ -117,14 +125,19 @@ export function formatHeartRate(bpm: number): Quantity {
   return { value: String(Math.round(bpm)), unit: 'bpm' };
 }
 
-/** "4 workouts · 5h 24m · 86.9 km". */
-export function formatTotals(
-  { workoutCount, durationSec, distanceM }: Totals,
-  locale: Locale,
-): string {
+/** "5h 24m · 86.9 km". */
+export function formatTimeAndDistance({ durationSec, distanceM }: Totals, locale: Locale): string {
   return joinParts([
-    formatCount(workoutCount, 'workout', locale),
-    workoutCount > 0 && formatRoundedDuration(durationSec, locale),
+    formatRoundedDuration(durationSec, locale),
     distanceM !== null && joinQuantity(formatTotalDistance(distanceM, locale)),
+  ]);
+}
+
+/** "4 workouts · 5h 24m · 86.9 km". */
+export function formatTotals(totals: Totals, locale: Locale): string {
+  if (totals.workoutCount === 0) return 'No workouts';
+  return joinParts([
+    formatCount(totals.workoutCount, 'workout', locale),
+    formatTimeAndDistance(totals, locale),
   ]);
 }

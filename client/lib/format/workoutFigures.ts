@@ -1,5 +1,7 @@
-import type { WorkoutListItem } from '@/types/workout';
+import { ACTIVITIES } from '@/constants/activities';
+import type { Totals, WorkoutListItem } from '@/types/workout';
 import { calculatePaceSecPerM, usesSpeed } from '../pace';
+import { joinParts } from '../text';
 import type { Locale } from './numbers';
 import {
   formatDistance,
@@ -7,6 +9,9 @@ import {
   formatEnergy,
   formatHeartRate,
   formatPace,
+  formatTotalDistance,
+  formatTotalDuration,
+  joinQuantity,
   type Quantity,
 } from './quantities';
 
@@ -32,4 +37,31 @@ export function formatWorkoutFigures(workout: Figures, locale: Locale): Labelled
     avgHr !== null && { label: 'Avg heart rate', ...formatHeartRate(avgHr) },
     maxHr !== null && { label: 'Max heart rate', ...formatHeartRate(maxHr) },
   ].filter((figure) => figure !== false);
+}
+
+/** "Running · 52:01 · 10.02 km". */
+export function describeFigures(
+  {
+    activityType,
+    durationSec,
+    distanceM,
+  }: Pick<Figures, 'activityType' | 'durationSec' | 'distanceM'>,
+  locale: Locale,
+): string {
+  return joinParts([
+    ACTIVITIES[activityType].label,
+    formatDuration(durationSec),
+    distanceM !== null && joinQuantity(formatDistance(distanceM, activityType, locale)),
+  ]);
+}
+
+/** Returns the total time and, where there is one, the total distance. */
+export function formatTotalFigures(
+  { durationSec, distanceM }: Totals,
+  locale: Locale,
+): LabelledQuantity[] {
+  const time = { label: 'Time', ...formatTotalDuration(durationSec, locale) };
+  return distanceM === null
+    ? [time]
+    : [time, { label: 'Distance', ...formatTotalDistance(distanceM, locale) }];
 }

@@ -1,8 +1,8 @@
-import type { IncomingRecording, Recording } from '@/types/workout';
+import type { Recording, ReportedRecording } from '@/types/workout';
 import { groupBy } from '../collections';
 
 export type RecordingKey = Pick<
-  IncomingRecording,
+  ReportedRecording,
   'origin' | 'sourceId' | 'healthUuid' | 'externalId' | 'activityType' | 'start' | 'end'
 >;
 
@@ -38,7 +38,7 @@ function hasSameSourceAndStart(a: RecordingKey, b: RecordingKey): boolean {
  * start counts as a rewrite only when the stored id may be gone: two live ids stay two recordings.
  */
 export function findStoredVersion(
-  incoming: IncomingRecording,
+  incoming: ReportedRecording,
   candidates: readonly Recording[],
 ): Recording | undefined {
   const mayBeGone = (stored: Recording): boolean =>

@@ -9,6 +9,11 @@ export const NO_CORRECTIONS: Corrections = {
   correctedDistanceM: null,
 };
 
+export function hasCorrections(corrections: Corrections): boolean {
+  const { correctedActivityType, correctedDurationSec, correctedDistanceM } = corrections;
+  return (correctedActivityType ?? correctedDurationSec ?? correctedDistanceM) !== null;
+}
+
 /** Takes each total from the first source that has it. */
 export function mergeTotals(sources: readonly RecordingTotals[]): RecordingTotals {
   const findTotal = (key: keyof RecordingTotals): number | null =>

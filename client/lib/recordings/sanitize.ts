@@ -5,7 +5,7 @@ import {
 } from '@/constants/limits';
 import { ACTIVITY_TYPES } from '@/types/activity';
 import type { HrSample, Measurements, RecordingTotals, RoutePoint } from '@/types/recording';
-import { getDeviceUtcOffsetSec, MS_PER_DAY, MS_PER_SEC } from '../time';
+import { MS_PER_DAY, MS_PER_SEC } from '../time';
 
 type Interval = Pick<Measurements, 'start' | 'end'>;
 
@@ -24,9 +24,13 @@ function sanitizeBpm(bpm: number | null): number | null {
   return bpm === null ? null : keepInRange(Math.round(bpm), 1, MAX_BPM);
 }
 
+export function sanitizeDistanceM(distanceM: number | null): number | null {
+  return keepInRange(distanceM, 1, MAX_WORKOUT_DISTANCE_M);
+}
+
 export function sanitizeTotals(totals: RecordingTotals): RecordingTotals {
   return {
-    distanceM: keepInRange(totals.distanceM, 1, MAX_WORKOUT_DISTANCE_M),
+    distanceM: sanitizeDistanceM(totals.distanceM),
     energyKcal: keepInRange(totals.energyKcal, 0.5, MAX_WORKOUT_ENERGY_KCAL),
     avgHr: sanitizeBpm(totals.avgHr),
     maxHr: sanitizeBpm(totals.maxHr),
@@ -34,9 +38,7 @@ export function sanitizeTotals(totals: RecordingTotals): RecordingTotals {
 }
 
 /** Repairs or drops each impossible value. Returns null when `start` is unusable. */
-export function sanitizeMeasurements(
-  measurements: Measurements,
-): (Measurements & { utcOffsetSec: number }) | null {
+export function sanitizeMeasurements(measurements: Measurements): Measurements | null {
   const start = keepInRange(Math.round(measurements.start), 1, LATEST_START);
   if (start === null) return null;
 
@@ -51,9 +53,7 @@ export function sanitizeMeasurements(
     start,
     end: start + Math.round((elapsedSec ?? durationSec) * MS_PER_SEC),
     durationSec: Math.round(durationSec),
-    utcOffsetSec:
-      keepInRange(utcOffsetSec, -MAX_UTC_OFFSET_SEC, MAX_UTC_OFFSET_SEC) ??
-      getDeviceUtcOffsetSec(start),
+    utcOffsetSec: keepInRange(utcOffsetSec, -MAX_UTC_OFFSET_SEC, MAX_UTC_OFFSET_SEC),
   };
 }
 

@@ -1,3 +1,4 @@
+import { MIN_ROUTE_POINT_COUNT } from '@/constants/limits';
 import type { ActivityType } from '@/types/activity';
 import type { RoutePoint } from '@/types/recording';
 import type { Workout } from '@/types/workout';
@@ -23,7 +24,7 @@ export function analyzeRoute(
 ): RouteAnalysis {
   const track = buildTrack(route, activityType);
   return {
-    routeThumbnail: route.length < 2 ? null : createRouteThumbnail(route),
+    routeThumbnail: route.length < MIN_ROUTE_POINT_COUNT ? null : createRouteThumbnail(route),
     startLat: route[0]?.lat ?? null,
     startLon: route[0]?.lon ?? null,
     climbM: hasElevation(activityType) ? (calculateElevation(track)?.climbM ?? null) : null,

@@ -2,11 +2,11 @@ import { interpolateActiveSec, type TrackPoint } from './track';
 
 export const RECORD_DISTANCES = [
   { label: '1 km', distanceM: 1000 },
-  { label: '1 mile', distanceM: 1609.344 },
+  { label: 'mile', distanceM: 1609.344 },
   { label: '5 km', distanceM: 5000 },
   { label: '10 km', distanceM: 10_000 },
-  { label: 'Half marathon', distanceM: 21_097.5 },
-  { label: 'Marathon', distanceM: 42_195 },
+  { label: 'half marathon', distanceM: 21_097.5 },
+  { label: 'marathon', distanceM: 42_195 },
 ] as const;
 
 export interface BestEffort {

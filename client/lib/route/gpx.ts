@@ -5,8 +5,6 @@ import { splitSegments } from '../geo';
 import { MAX_SAMPLE_DURATION_MS } from '../heartRate/histogram';
 import { toLocalDate, toLocalTime } from '../time';
 
-export const MIN_EXPORT_POINT_COUNT = 2;
-
 type GpxWorkout = Pick<Workout, 'activityType' | 'start' | 'utcOffsetSec' | 'note'>;
 
 const GPX_HEADER = `<?xml version="1.0" encoding="UTF-8"?>

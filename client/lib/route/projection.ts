@@ -1,4 +1,5 @@
 import type { Coordinate } from '@/types/recording';
+import { clampValue } from '../collections';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../geo';
 
 /** A centre and an extent in degrees. It may span the antimeridian. */
@@ -24,6 +25,7 @@ export interface Projection {
 }
 
 const MIN_EXTENT_M = 100;
+const MIN_DELTA_DEGREES = 0.0001;
 
 function getLonScale(lat: number): number {
   return Math.max(Math.cos(lat * RADIANS_PER_DEGREE), 0.01);
@@ -57,11 +59,12 @@ export function calculateBounds(coordinates: readonly Coordinate[]): Bounds {
   };
 }
 
+/** Stops at about ten metres and at the whole globe. */
 export function scaleBounds(bounds: Bounds, factor: number): Bounds {
   return {
     ...bounds,
-    latDelta: Math.min(bounds.latDelta * factor, 180),
-    lonDelta: Math.min(bounds.lonDelta * factor, 360),
+    latDelta: clampValue(bounds.latDelta * factor, MIN_DELTA_DEGREES, 180),
+    lonDelta: clampValue(bounds.lonDelta * factor, MIN_DELTA_DEGREES, 360),
   };
 }
 
@@ -77,8 +80,14 @@ export function createProjection(bounds: Bounds, { width, height }: Size): Proje
       y: height / 2 - (lat - bounds.lat) * yScale,
     }),
     toCoordinate: ({ x, y }) => ({
-      lat: Math.min(Math.max(bounds.lat - (y - height / 2) / yScale, -90), 90),
+      lat: clampValue(bounds.lat - (y - height / 2) / yScale, -90, 90),
       lon: wrapLongitude(bounds.lon + (x - width / 2) / xScale),
     }),
   };
+}
+
+/** Moves `bounds` so that the drawing follows a drag of `offset` points. */
+export function panBounds(bounds: Bounds, size: Size, offset: Point): Bounds {
+  const center = { x: size.width / 2 - offset.x, y: size.height / 2 - offset.y };
+  return { ...bounds, ...createProjection(bounds, size).toCoordinate(center) };
 }

@@ -16,7 +16,7 @@ export function getBucketStart(date: LocalDate, size: BucketSize): LocalDate {
   return size === 'week' ? getWeekStart(date) : getMonthStart(date);
 }
 
-function addBuckets(bucketStart: LocalDate, size: BucketSize, count: number): LocalDate {
+export function addBuckets(bucketStart: LocalDate, size: BucketSize, count: number): LocalDate {
   return size === 'week' ? addDays(bucketStart, 7 * count) : addMonths(bucketStart, count);
 }
 

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/types/time';
-import { addDays, countDaysBetween } from '../time';
+import { addDays, countDaysBetween, getWeekStart, getYear } from '../time';
 
 /** The number of workouts in each week that has any, keyed by the week's Monday. */
 export type WeekCounts = ReadonlyMap<LocalDate, number>;
@@ -22,6 +22,22 @@ export interface Streak extends StreakOptions {
 
 /** `blank`: before the first workout, or in the future. */
 export type WeekStatus = 'met' | 'missed' | 'inProgress' | 'blank';
+
+/** A week belongs to the month and the year of its Thursday. */
+export function getThursday(week: LocalDate): LocalDate {
+  return addDays(week, 3);
+}
+
+export function getWeekYear(week: LocalDate): number {
+  return getYear(getThursday(week));
+}
+
+/** Lists a year's 52 or 53 weeks. 4 January always lies in the first. */
+export function listYearWeeks(year: number): LocalDate[] {
+  const firstWeek = getWeekStart(`${year}-01-04`);
+  const weekCount = countDaysBetween(firstWeek, getWeekStart(`${year + 1}-01-04`)) / 7;
+  return Array.from({ length: weekCount }, (_, index) => addDays(firstWeek, 7 * index));
+}
 
 export function findStreakRuns(weekCounts: WeekCounts, streakTarget: number): StreakRun[] {
   const metWeeks = [...weekCounts.keys()]

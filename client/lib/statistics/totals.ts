@@ -11,6 +11,12 @@ export function sumTotals(parts: readonly Totals[]): Totals {
   };
 }
 
+export function sumWorkouts(workouts: readonly Omit<Totals, 'workoutCount'>[]): Totals {
+  return sumTotals(
+    workouts.map(({ durationSec, distanceM }) => ({ workoutCount: 1, durationSec, distanceM })),
+  );
+}
+
 /** Orders by count, then duration, then name. */
 export function rankTotals<Item extends Totals>(
   items: readonly Item[],

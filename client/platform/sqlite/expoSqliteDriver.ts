@@ -14,6 +14,9 @@ export function createExpoConnection(database: SQLiteDatabase): SqlConnection {
         await statement.finalizeAsync().catch(() => undefined);
       }
     },
+    async exportDatabase(targetUri) {
+      await database.runAsync('VACUUM INTO ?', decodeURIComponent(new URL(targetUri).pathname));
+    },
     close: () => database.closeAsync(),
   };
 }

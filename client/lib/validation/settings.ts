@@ -1,0 +1,45 @@
+import { z } from 'zod/mini';
+import { AGE_RANGE, MAX_HR_RANGE, STREAK_TARGET_RANGE } from '@/constants/limits';
+import type { Settings, Units } from '@/types/settings';
+import { createIntegerSchema, createNumberField, createOptionalNumberField } from './fields';
+
+const maxHrSchema = createIntegerSchema(MAX_HR_RANGE, 'a heart rate');
+const streakTargetSchema = createIntegerSchema(STREAK_TARGET_RANGE, 'a number');
+
+export const settingsSchema = z.object({
+  birthYear: z.nullable(z.int()),
+  maxHrOverride: z.nullable(maxHrSchema),
+  streakTarget: streakTargetSchema,
+  units: z.enum(['km', 'mi']),
+  theme: z.enum(['system', 'light', 'dark']),
+  lastImportAnchor: z._default(z.nullable(z.string()), null),
+  lastBackupAt: z.nullable(z.number()),
+  isOnboardingComplete: z.boolean(),
+});
+
+export function createDefaultSettings(units: Units): Settings {
+  return {
+    birthYear: null,
+    maxHrOverride: null,
+    streakTarget: 1,
+    units,
+    theme: 'system',
+    lastImportAnchor: null,
+    lastBackupAt: null,
+    isOnboardingComplete: false,
+  };
+}
+
+export type TrainingSettings = Pick<Settings, 'birthYear' | 'maxHrOverride' | 'streakTarget'>;
+export type TrainingFormValues = Record<keyof TrainingSettings, string>;
+
+export function createTrainingFormSchema(
+  currentYear: number,
+): z.ZodMiniType<TrainingSettings, TrainingFormValues> {
+  const birthYearRange = { min: currentYear - AGE_RANGE.max, max: currentYear - AGE_RANGE.min };
+  return z.object({
+    birthYear: createOptionalNumberField(createIntegerSchema(birthYearRange, 'a year')),
+    maxHrOverride: createOptionalNumberField(maxHrSchema),
+    streakTarget: createNumberField(streakTargetSchema),
+  });
+}
