@@ -1,0 +1,36 @@
+import { createStore, type ReadonlyStore } from '@/lib/store';
+import { createTaskQueue } from '@/lib/taskQueue';
+import { createDefaultSettings, settingsSchema } from '@/lib/validation/settings';
+import type { Adapters } from '@/platform/types';
+import type { Settings } from '@/types/settings';
+
+const SETTINGS_KEY = 'settings';
+
+export interface SettingsStore extends ReadonlyStore<Settings> {
+  /** Publishes the change only after it is stored. */
+  updateSettings: (changes: Partial<Settings>) => Promise<void>;
+}
+
+export function saveSettings({ keyValueStore }: Adapters, settings: Settings): Promise<void> {
+  return keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(settingsSchema.parse(settings)));
+}
+
+export async function openSettingsStore(adapters: Adapters): Promise<SettingsStore> {
+  const json = await adapters.keyValueStore.getItem(SETTINGS_KEY);
+  const { getState, setState, subscribe } = createStore<Settings>(
+    json === null
+      ? createDefaultSettings(adapters.region.defaultUnits)
+      : settingsSchema.parse(JSON.parse(json)),
+  );
+  const enqueueTask = createTaskQueue();
+  return {
+    getState,
+    subscribe,
+    updateSettings: (changes) =>
+      enqueueTask(async () => {
+        const settings = { ...getState(), ...changes };
+        await saveSettings(adapters, settings);
+        setState(settings);
+      }),
+  };
+}

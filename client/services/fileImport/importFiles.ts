@@ -1,0 +1,95 @@
+import { MAX_ARCHIVE_BYTES, MAX_FILE_BYTES } from '@/lib/recordingFiles/limits';
+import { readRecordingFile } from '@/lib/recordingFiles/readRecordingFile';
+import { REFUSAL_REASONS } from '@/lib/recordingFiles/refusals';
+import { getUserMessage, UserFacingError } from '@/lib/UserFacingError';
+import type { PickedDocument } from '@/platform/files/types';
+import type { DiaryStorage } from '../diary/types';
+import { isZipFile, withLocalCopy } from '../pickedDocuments';
+import type { StoreResult } from '../recordings/storeRecording';
+import { extractRecordingFiles, listRecordingEntries } from './extractRecordingFiles';
+import { storeFileRecordings } from './storeFileRecordings';
+
+export type FileResult =
+  | { name: string; isRecovered: boolean; outcomes: StoreResult['outcome'][] }
+  | { name: string; refusal: string };
+
+export interface FileImportProgress {
+  completedCount: number;
+  /** Grows when an archive is opened. */
+  totalCount: number;
+}
+
+export interface FileImportOptions {
+  /** Aborting ends the import after the current file; the files before it stay. */
+  signal?: AbortSignal;
+  onProgress?: (progress: FileImportProgress) => void;
+}
+
+function createRefusal(name: string, error: unknown): FileResult {
+  return { name, refusal: getUserMessage(error, 'This workout couldn’t be saved. Try again.') };
+}
+
+async function importFile(diary: DiaryStorage, name: string, uri: string): Promise<FileResult> {
+  const { fileSystem } = diary.adapters;
+  try {
+    const byteCount = await fileSystem.getFileSize(uri);
+    if (byteCount === null) return { name, refusal: REFUSAL_REASONS.damaged };
+    if (byteCount > MAX_FILE_BYTES) return { name, refusal: REFUSAL_REASONS.fileTooLarge };
+
+    const content = await readRecordingFile(await fileSystem.readBytes(uri));
+    if (content.status === 'refused') return { name, refusal: content.reason };
+    const outcomes = await storeFileRecordings(diary, content.recordings);
+    return { name, isRecovered: content.status === 'recovered', outcomes };
+  } catch (error) {
+    return createRefusal(name, error);
+  }
+}
+
+/** Imports recording files and zips of them. One bad file never stops the rest. */
+export async function importFiles(
+  diary: DiaryStorage,
+  pickedDocuments: PickedDocument[],
+  { signal, onProgress }: FileImportOptions = {},
+): Promise<FileResult[]> {
+  const { adapters } = diary;
+  const results: FileResult[] = [];
+  let totalCount = pickedDocuments.length;
+
+  function addResult(result: FileResult): void {
+    results.push(result);
+    onProgress?.({ completedCount: results.length, totalCount });
+  }
+
+  async function importArchive(archiveUri: string, outputDirectory: string): Promise<void> {
+    const entries = await listRecordingEntries(adapters, archiveUri);
+    totalCount += entries.length - 1;
+    for await (const file of extractRecordingFiles(
+      adapters,
+      archiveUri,
+      entries,
+      outputDirectory,
+    )) {
+      if (signal?.aborted) return;
+      addResult('refusal' in file ? file : await importFile(diary, file.name, file.uri));
+    }
+  }
+
+  async function importDocument(picked: PickedDocument): Promise<void> {
+    if ((picked.byteCount ?? 0) > MAX_ARCHIVE_BYTES)
+      throw new UserFacingError(REFUSAL_REASONS.archiveTooLarge);
+    await withLocalCopy(adapters.fileSystem, picked, async (uri, temporaryDirectory) => {
+      if (await isZipFile(adapters.fileSystem, uri))
+        await importArchive(uri, `${temporaryDirectory}/entries`);
+      else addResult(await importFile(diary, picked.name, uri));
+    });
+  }
+
+  onProgress?.({ completedCount: 0, totalCount });
+  for (const picked of pickedDocuments) {
+    if (signal?.aborted) break;
+    await importDocument(picked).catch((error: unknown) =>
+      addResult(createRefusal(picked.name, error)),
+    );
+  }
+  return results;
+}
