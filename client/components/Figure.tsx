@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import type { TextVariant } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useLayout';
+import { joinQuantity, type Quantity } from '@/lib/format/quantities';
+import type { LabelledQuantity } from '@/lib/format/workoutFigures';
+import { WrappingRow } from './Layout';
+import { Text, type TextProps } from './Text';
+
+/** A value with its smaller, muted unit. */
+export function Figure({
+  value,
+  unit,
+  variant = 'title',
+  align,
+}: Quantity & Pick<TextProps, 'variant' | 'align'>): ReactNode {
+  return (
+    <Text variant={variant} align={align} numberOfLines={1}>
+      {value}
+      {unit !== undefined && (
+        <Text
+          variant={variant === 'hero' ? 'bodyStrong' : 'captionStrong'}
+          color="textMuted"
+        >{` ${unit}`}</Text>
+      )}
+    </Text>
+  );
+}
+
+// A cell is a third of the row, and moves to the next line rather than wrap its figure.
+const Cell = styled.View<{ $isLast: boolean }>`
+  min-width: ${({ $isLast }) => ($isLast ? 0 : 33)}%;
+  padding-right: ${({ $isLast }) => ($isLast ? 0 : 8)}px;
+`;
+
+interface FigureRowProps {
+  figures: LabelledQuantity[];
+  variant?: TextVariant;
+}
+
+/** Up to three figures over their labels. */
+export function FigureRow({ figures, variant }: FigureRowProps): ReactNode {
+  const defaultVariant = useIsCompact() ? 'figure' : 'title';
+  return (
+    <WrappingRow $rowGap={12}>
+      {figures.map(({ label, ...quantity }, index) => (
+        <Cell
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${joinQuantity(quantity)}`}
+          $isLast={index === figures.length - 1}
+        >
+          <Figure {...quantity} variant={variant ?? defaultVariant} />
+          <Text variant="caption" color="textMuted">
+            {label}
+          </Text>
+        </Cell>
+      ))}
+    </WrappingRow>
+  );
+}

@@ -1,0 +1,6 @@
+import type { WorkoutFilter } from '@/types/workout';
+
+export interface FilterProps {
+  filter: WorkoutFilter;
+  onChange: (filter: WorkoutFilter) => void;
+}

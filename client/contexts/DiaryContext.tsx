@@ -1,0 +1,48 @@
+import { MutationCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { getUserMessage } from '@/lib/UserFacingError';
+import type { Diary } from '@/services/diary/types';
+import { type ShowToast, useToast } from './ToastContext';
+import { TodayProvider } from './TodayContext';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: { errorMessage?: string };
+  }
+}
+
+const DEFAULT_ERROR_MESSAGE = 'That couldn’t be saved. Nothing was changed.';
+
+const DiaryContext = createContext<Diary | null>(null);
+
+function createQueryClient(showToast: ShowToast): QueryClient {
+  return new QueryClient({
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _result, { meta }) =>
+        showToast(getUserMessage(error, meta?.errorMessage ?? DEFAULT_ERROR_MESSAGE), 'error'),
+    }),
+    defaultOptions: {
+      // The data is local: it is available offline, and stale only after a write.
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function DiaryProvider({ diary, children }: PropsWithChildren<{ diary: Diary }>): ReactNode {
+  const showToast = useToast();
+  const [queryClient] = useState(() => createQueryClient(showToast));
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+  return (
+    <DiaryContext value={diary}>
+      <QueryClientProvider client={queryClient}>
+        <TodayProvider getCurrentTime={diary.adapters.getCurrentTime}>{children}</TodayProvider>
+      </QueryClientProvider>
+    </DiaryContext>
+  );
+}
+
+export function useDiary(): Diary {
+  return useRequiredContext(DiaryContext, 'DiaryProvider');
+}
