@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import styled from 'styled-components/native';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { FilterBadges } from '@/components/filters/FilterBadges';
+import { StackHeader } from '@/components/Header';
+import { PageStepper } from '@/components/PageStepper';
+import { QueryContent } from '@/components/QueryContent';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { GroupHeader } from '@/components/workouts/GroupHeader';
+import { WorkoutRows } from '@/components/workouts/WorkoutRows';
+import { useToday } from '@/contexts/TodayContext';
+import { useLocale } from '@/hooks/useSettings';
+import { useWorkoutList } from '@/hooks/useWorkouts';
+import { formatDate, formatMonth } from '@/lib/format/dates';
+import { formatTotals } from '@/lib/format/quantities';
+import { sumWorkouts } from '@/lib/statistics/totals';
+import { addMonths, getMonthStart } from '@/lib/time';
+import type { ScreenProps } from '@/types/navigation';
+import type { LocalDate } from '@/types/time';
+import { MonthGrid } from './MonthGrid';
+import { MonthPickerSheet } from './MonthPickerSheet';
+
+const MonthCard = styled(Card)`
+  padding: 16px 8px;
+`;
+
+export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
+  const { filter } = route.params;
+  const locale = useLocale();
+  const today = useToday();
+  const [month, setMonth] = useState(getMonthStart(today));
+  const [tappedDate, setTappedDate] = useState<LocalDate | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const query = useWorkoutList({
+    ...filter,
+    dateRange: { from: month, until: addMonths(month, 1) },
+  });
+
+  const workouts = query.data ?? [];
+  const isTapInMonth = tappedDate !== null && getMonthStart(tappedDate) === month;
+  const selectedDate = isTapInMonth ? tappedDate : workouts[0]?.localDate;
+  const dayWorkouts = workouts.filter(({ localDate }) => localDate === selectedDate);
+
+  return (
+    <Screen header={<StackHeader title="Calendar" />}>
+      <FilterBadges filter={filter} />
+      <PageStepper
+        unitName="month"
+        onPrevious={() => setMonth(addMonths(month, -1))}
+        onNext={month < getMonthStart(today) ? () => setMonth(addMonths(month, 1)) : undefined}
+      >
+        <Chip kind="menu" label={formatMonth(month)} onPress={() => setIsPickerOpen(true)} />
+      </PageStepper>
+      <QueryContent query={query} skeletonHeights={[336, 28, 96]}>
+        {() => (
+          <>
+            <MonthCard>
+              <MonthGrid
+                month={month}
+                workouts={workouts}
+                selectedDate={selectedDate}
+                onSelect={setTappedDate}
+              />
+              <Text variant="caption" color="textMuted" align="center">
+                {formatTotals(sumWorkouts(workouts), locale)}
+              </Text>
+            </MonthCard>
+            {selectedDate !== undefined && (
+              <GroupHeader
+                title={formatDate(selectedDate, locale, {
+                  length: 'long',
+                  hasWeekday: true,
+                  today,
+                })}
+                totals={sumWorkouts(dayWorkouts)}
+              />
+            )}
+            <WorkoutRows workouts={dayWorkouts} />
+          </>
+        )}
+      </QueryContent>
+      {isPickerOpen && (
+        <MonthPickerSheet
+          month={month}
+          onChange={setMonth}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
