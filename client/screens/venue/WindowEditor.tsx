@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { DateTimeTiles } from '@/components/forms/DateTimeTiles';
+import { Icon } from '@/components/Icon';
+import { IconLabel } from '@/components/IconLabel';
+import { Column, WrappingRow } from '@/components/Layout';
+import { SpringPressable } from '@/components/SpringPressable';
+import { Text } from '@/components/Text';
+import { RADIUS } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useLayout';
+import { toggleItem } from '@/lib/collections';
+import { WEEKDAY_NAMES } from '@/lib/format/dates';
+import type { WeeklyWindow } from '@/types/venue';
+
+interface WindowEditorProps {
+  value: WeeklyWindow;
+  onChange: (value: WeeklyWindow) => void;
+}
+
+const DayButton = styled(SpringPressable)<{ $isSelected: boolean; $isCompact: boolean }>`
+  flex: 1 1 ${({ $isCompact }) => ($isCompact ? '22%' : '0px')};
+  min-height: 50px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${RADIUS.input}px;
+  border: 1px solid ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'accent' : 'border']};
+  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.accent : 'transparent')};
+`;
+
+function describeWindow({ days, start, end }: WeeklyWindow): string | null {
+  if (days.length === 0) return 'Choose at least one day.';
+  if (start === end) return 'All day, because both times are the same.';
+  return end < start ? 'Runs past midnight, into the next day.' : null;
+}
+
+/** The weekdays and the times of a schedule or a pause. */
+export function WindowEditor({ value, onChange }: WindowEditorProps): ReactNode {
+  const isCompact = useIsCompact();
+  const hint = describeWindow(value);
+  return (
+    <Column $gap={12}>
+      <WrappingRow $gap={4} $rowGap={4}>
+        {WEEKDAY_NAMES.map((name, weekday) => {
+          const isSelected = value.days.includes(weekday);
+          const color = isSelected ? 'onAccent' : 'text';
+          return (
+            <DayButton
+              key={name}
+              role="checkbox"
+              aria-checked={isSelected}
+              aria-label={name}
+              hitSlop={2}
+              onPress={() => onChange({ ...value, days: toggleItem(value.days, weekday).sort() })}
+              $isSelected={isSelected}
+              $isCompact={isCompact}
+            >
+              <Text variant="smallStrong" color={color} maxFontSizeMultiplier={1.5}>
+                {name.slice(0, 2)}
+              </Text>
+              <Icon name={isSelected ? 'check' : 'minus'} size={14} color={color} />
+            </DayButton>
+          );
+        })}
+      </WrappingRow>
+      <DateTimeTiles
+        fill="surfaceRaised"
+        tiles={[
+          {
+            label: 'From',
+            mode: 'time',
+            value: value.start,
+            onChange: (start) => onChange({ ...value, start }),
+          },
+          {
+            label: 'Until',
+            mode: 'time',
+            value: value.end,
+            onChange: (end) => onChange({ ...value, end }),
+          },
+        ]}
+      />
+      {hint !== null && <IconLabel icon="info" label={hint} />}
+    </Column>
+  );
+}

@@ -1,0 +1,113 @@
+import Slider from '@react-native-community/slider';
+import type { ReactNode } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { Platform } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { Field } from '@/components/forms/Field';
+import { FormInput, TextField } from '@/components/forms/TextField';
+import { Fill, Row } from '@/components/Layout';
+import { VENUE_RADIUS_RANGE_M } from '@/constants/limits';
+import { SIZE } from '@/constants/theme';
+import { useLocale } from '@/hooks/useSettings';
+import { clampValue } from '@/lib/collections';
+import { parseDecimal } from '@/lib/format/numbers';
+import {
+  coordinateFormSchema,
+  toCoordinateFormValues,
+  type VenueFormValues,
+} from '@/lib/validation/venue';
+import type { Coordinate } from '@/types/recording';
+import type { Venue } from '@/types/venue';
+import { PinMap } from './PinMap';
+import { PositionShortcuts } from './PositionShortcuts';
+
+// The numeric keypad on iOS has no minus sign.
+const COORDINATE_KEYBOARD = Platform.select({
+  ios: 'numbers-and-punctuation',
+  default: 'numeric',
+} as const);
+const SLIDER_STYLE = { flex: 1.6, height: SIZE.touchTarget };
+
+export function LocationFields({ otherVenues }: { otherVenues: Venue[] }): ReactNode {
+  const { control, setValue } = useFormContext<VenueFormValues>();
+  const { errors } = useFormState({ control });
+  const [lat, lon, radiusText] = useWatch({ control, name: ['lat', 'lon', 'radiusM'] });
+  const { colors } = useTheme();
+  const locale = useLocale();
+
+  const { min, max } = VENUE_RADIUS_RANGE_M;
+  const radiusM = clampValue(parseDecimal(radiusText) || min, min, max);
+  const isPinMissing = errors.lat !== undefined && lat === '' && lon === '';
+  const changeField = (name: keyof VenueFormValues, text: string): void =>
+    setValue(name, text, { shouldDirty: true, shouldValidate: true });
+
+  function movePin(position: Coordinate): void {
+    const texts = toCoordinateFormValues(position, locale);
+    changeField('lat', texts.lat);
+    changeField('lon', texts.lon);
+  }
+
+  return (
+    <>
+      <Field
+        label="Location"
+        hint={isPinMissing ? undefined : 'Tap the map to drop the pin.'}
+        errorMessage={
+          isPinMissing ? 'Tap the map to drop a pin, or use one of the ways below.' : undefined
+        }
+      >
+        <PinMap
+          pin={coordinateFormSchema.safeParse({ lat, lon }).data}
+          radiusM={radiusM}
+          otherVenues={otherVenues}
+          onPress={movePin}
+        />
+        <PositionShortcuts onChange={movePin} />
+      </Field>
+      <Field label="Radius" errorMessage={errors.radiusM?.message}>
+        <Row $gap={12}>
+          <Slider
+            accessibilityLabel="Radius slider"
+            aria-valuenow={radiusM}
+            minimumValue={min}
+            maximumValue={max}
+            step={10}
+            value={radiusM}
+            onValueChange={(value) => changeField('radiusM', String(Math.round(value)))}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.border}
+            thumbTintColor={colors.accent}
+            style={SLIDER_STYLE}
+          />
+          <Fill>
+            <FormInput
+              aria-label="Radius"
+              control={control}
+              name="radiusM"
+              unit="m"
+              inputMode="numeric"
+            />
+          </Fill>
+        </Row>
+      </Field>
+      <Row $gap={8} $align="flex-start">
+        <Fill>
+          <TextField
+            control={control}
+            name="lat"
+            label="Latitude"
+            keyboardType={COORDINATE_KEYBOARD}
+          />
+        </Fill>
+        <Fill>
+          <TextField
+            control={control}
+            name="lon"
+            label="Longitude"
+            keyboardType={COORDINATE_KEYBOARD}
+          />
+        </Fill>
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from 'react';
+import styled from 'styled-components/native';
+import { MapFrame, MapView } from '@/components/map/MapView';
+import { calculateDistanceM } from '@/lib/geo';
+import { createBoundsAround } from '@/lib/route/projection';
+import type { MapMarker, MapRegion } from '@/platform/map/types';
+import type { Coordinate } from '@/types/recording';
+import type { Venue } from '@/types/venue';
+import { useRecentRoutes } from './useRecentRoutes';
+
+const PIN_EXTENT_M = 1200;
+const NEIGHBOURHOOD_EXTENT_M = 4000;
+const WORLD_REGION: MapRegion = { lat: 30, lon: 0, latDelta: 100, lonDelta: 100 };
+
+interface PinMapProps {
+  pin: Coordinate | undefined;
+  radiusM: number;
+  otherVenues: Venue[];
+  onPress: (position: Coordinate) => void;
+}
+
+const Frame = styled(MapFrame)`
+  height: 260px;
+`;
+
+/** Shows the user's own routes and venues for orientation, because there may be no tiles. */
+export function PinMap({ pin, radiusM, otherVenues, onPress }: PinMapProps): ReactNode {
+  const { data: routes = [], isPending } = useRecentRoutes();
+  const [lastTap, setLastTap] = useState<{ position: Coordinate; region: MapRegion } | null>(null);
+
+  function getRegion(): MapRegion {
+    // A tapped pin leaves the view where it is; any other change of the pin centres it.
+    if (pin && lastTap && calculateDistanceM(pin, lastTap.position) < 2) return lastTap.region;
+    if (pin) return createBoundsAround(pin, PIN_EXTENT_M);
+    const knownPosition = routes[0]?.start ?? otherVenues[0];
+    return knownPosition ? createBoundsAround(knownPosition, NEIGHBOURHOOD_EXTENT_M) : WORLD_REGION;
+  }
+  const region = getRegion();
+
+  function handlePress(position: Coordinate): void {
+    setLastTap({ position, region });
+    onPress(position);
+  }
+
+  const markers = otherVenues.map((venue): MapMarker => ({
+    key: venue.id,
+    kind: 'secondaryPin',
+    label: venue.name,
+    coordinate: venue,
+  }));
+  if (pin) markers.push({ key: 'pin', kind: 'pin', label: '', coordinate: pin });
+  return (
+    <Frame role="group" aria-label="Map">
+      {!isPending && (
+        <MapView
+          isInteractive
+          region={region}
+          polylines={[]}
+          secondaryPolylines={routes.flatMap(({ polylines }) => polylines)}
+          markers={markers}
+          circle={pin && { center: pin, radiusM }}
+          onPress={handlePress}
+        />
+      )}
+    </Frame>
+  );
+}
