@@ -1,0 +1,88 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Laurel</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        font:
+          14px/1.5 system-ui,
+          sans-serif;
+        color: #ecedee;
+        background: #1b3a27;
+      }
+      #root {
+        display: flex;
+        overflow: hidden;
+      }
+      #root * {
+        scrollbar-width: none;
+      }
+      #status {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        padding: 24px;
+        white-space: pre-wrap;
+        pointer-events: none;
+      }
+      aside {
+        display: none;
+      }
+      @media (min-width: 900px) {
+        body {
+          display: grid;
+          grid-template-columns: 1fr 390px 1fr;
+          align-items: center;
+          gap: 32px;
+          background: #3d4842;
+        }
+        #root {
+          grid-column: 2;
+          height: min(844px, 100vh - 32px);
+          border-radius: 32px;
+          background: #1b3a27;
+        }
+        aside {
+          display: block;
+          max-width: 240px;
+        }
+        aside h2 {
+          font-size: 14px;
+        }
+        aside a,
+        aside button {
+          display: block;
+          padding: 4px 0;
+          border: 0;
+          font: inherit;
+          text-align: left;
+          text-decoration: underline;
+          color: inherit;
+          background: none;
+          cursor: pointer;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <aside>
+      <h2>Scenario</h2>
+      <nav id="scenarios"></nav>
+      <h2>Stand-ins</h2>
+      <div id="actions"></div>
+    </aside>
+    <div id="status" role="status">Loading…</div>
+  </body>
+</html>
