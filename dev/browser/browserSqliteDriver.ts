@@ -8,6 +8,7 @@ import {
 import type { FileSystem } from '@/platform/files/types';
 import { createExpoConnection } from '@/platform/sqlite/expoSqliteDriver';
 import type { SqliteDriver } from '@/platform/sqlite/types';
+import { withCopiedBlobs } from './withCopiedBlobs';
 
 const URIS_KEY = 'dev.databaseUris';
 /** The header bytes that select WAL mode, which an in-memory database does not support. */
@@ -48,12 +49,14 @@ export function createBrowserSqliteDriver(fileSystem: FileSystem): SqliteDriver 
         if (await fileSystem.getFileSize(uri))
           await loadContent(database, await fileSystem.readBytes(uri));
         await fileSystem.writeFile(uri, '');
+        // Without shared memory, WAL mode needs the exclusive lock.
+        await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = NORMAL');
       } catch (error) {
         await database.closeAsync();
         throw error;
       }
       return {
-        ...createExpoConnection(database),
+        ...withCopiedBlobs(createExpoConnection(database)),
         exportDatabase: async (targetUri) =>
           fileSystem.writeFile(targetUri, await database.serializeAsync()),
       };
