@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import type { Size } from '@/lib/route/projection';
@@ -10,9 +11,11 @@ const MAX_PICTURE_SIZE = 320;
 
 const Container = styled.View`
   flex-grow: 1;
-  justify-content: space-evenly;
-  gap: 12px;
-  padding: 0 ${SPACING.cardPadding}px 16px;
+  padding: 8px ${SPACING.cardPadding}px 12px;
+`;
+
+const Body = styled(Column)`
+  flex-grow: 1;
 `;
 
 interface RecapPageFrameProps {
@@ -36,7 +39,9 @@ export function RecapPage({
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
-      <Content recap={recap} pictureSize={pictureSize} />
+      <Body $gap={8} $justify="space-evenly">
+        <Content recap={recap} pictureSize={pictureSize} />
+      </Body>
     </Container>
   );
 }

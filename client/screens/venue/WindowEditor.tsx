@@ -17,8 +17,13 @@ interface WindowEditorProps {
   onChange: (value: WeeklyWindow) => void;
 }
 
-const DayButton = styled(SpringPressable)<{ $isSelected: boolean; $isCompact: boolean }>`
-  flex: 1 1 ${({ $isCompact }) => ($isCompact ? '22%' : '0px')};
+// The gap between the days lies inside their touch targets. A narrow screen takes two rows.
+const DayButton = styled(SpringPressable)<{ $isCompact: boolean }>`
+  width: ${({ $isCompact }) => ($isCompact ? 24.9 : 14.28)}%;
+  padding: 2px;
+`;
+
+const DayFace = styled.View<{ $isSelected: boolean }>`
   min-height: 50px;
   align-items: center;
   justify-content: center;
@@ -39,7 +44,7 @@ export function WindowEditor({ value, onChange }: WindowEditorProps): ReactNode 
   const hint = describeWindow(value);
   return (
     <Column $gap={12}>
-      <WrappingRow $gap={4} $rowGap={4}>
+      <WrappingRow>
         {WEEKDAY_NAMES.map((name, weekday) => {
           const isSelected = value.days.includes(weekday);
           const color = isSelected ? 'onAccent' : 'text';
@@ -49,15 +54,15 @@ export function WindowEditor({ value, onChange }: WindowEditorProps): ReactNode 
               role="checkbox"
               aria-checked={isSelected}
               aria-label={name}
-              hitSlop={2}
               onPress={() => onChange({ ...value, days: toggleItem(value.days, weekday).sort() })}
-              $isSelected={isSelected}
               $isCompact={isCompact}
             >
-              <Text variant="smallStrong" color={color} maxFontSizeMultiplier={1.5}>
-                {name.slice(0, 2)}
-              </Text>
-              <Icon name={isSelected ? 'check' : 'minus'} size={14} color={color} />
+              <DayFace $isSelected={isSelected}>
+                <Text variant="smallStrong" color={color} maxFontSizeMultiplier={1.5}>
+                  {name.slice(0, 2)}
+                </Text>
+                <Icon name={isSelected ? 'check' : 'minus'} size={14} color={color} />
+              </DayFace>
             </DayButton>
           );
         })}

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import styled from 'styled-components/native';
 import { MapFrame, MapView } from '@/components/map/MapView';
+import { Skeleton } from '@/components/Skeleton';
 import { calculateDistanceM } from '@/lib/geo';
 import { createBoundsAround } from '@/lib/route/projection';
 import type { MapMarker, MapRegion } from '@/platform/map/types';
@@ -8,6 +9,7 @@ import type { Coordinate } from '@/types/recording';
 import type { Venue } from '@/types/venue';
 import { useRecentRoutes } from './useRecentRoutes';
 
+const MAP_HEIGHT = 260;
 const PIN_EXTENT_M = 1200;
 const NEIGHBOURHOOD_EXTENT_M = 4000;
 const WORLD_REGION: MapRegion = { lat: 30, lon: 0, latDelta: 100, lonDelta: 100 };
@@ -20,7 +22,7 @@ interface PinMapProps {
 }
 
 const Frame = styled(MapFrame)`
-  height: 260px;
+  height: ${MAP_HEIGHT}px;
 `;
 
 /** Shows the user's own routes and venues for orientation, because there may be no tiles. */
@@ -49,19 +51,18 @@ export function PinMap({ pin, radiusM, otherVenues, onPress }: PinMapProps): Rea
     coordinate: venue,
   }));
   if (pin) markers.push({ key: 'pin', kind: 'pin', label: '', coordinate: pin });
+  if (isPending) return <Skeleton heights={[MAP_HEIGHT]} />;
   return (
     <Frame role="group" aria-label="Map">
-      {!isPending && (
-        <MapView
-          isInteractive
-          region={region}
-          polylines={[]}
-          secondaryPolylines={routes.flatMap(({ polylines }) => polylines)}
-          markers={markers}
-          circle={pin && { center: pin, radiusM }}
-          onPress={handlePress}
-        />
-      )}
+      <MapView
+        isInteractive
+        region={region}
+        polylines={[]}
+        secondaryPolylines={routes.flatMap(({ polylines }) => polylines)}
+        markers={markers}
+        circle={pin && { center: pin, radiusM }}
+        onPress={handlePress}
+      />
     </Frame>
   );
 }

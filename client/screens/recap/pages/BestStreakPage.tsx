@@ -51,7 +51,7 @@ export function BestStreakPage({
       </Picture>
       <Statement
         headline={formatDateSpan(firstWeek, lastDate, lastDate, locale)}
-        detail={`You reached your target of ${targetLabel} in ${formatCount(metWeeks.length, 'week', locale)}.`}
+        detail={`${formatCount(metWeeks.length, 'week', locale)} on target in all`}
       />
     </>
   );

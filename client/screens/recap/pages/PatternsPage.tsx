@@ -26,7 +26,7 @@ export function PatternsPage({
     fraction: count / highestCount,
     color: count > 0 && getDayPart(hour) === dayPart ? 'accent' : 'border',
   }));
-  const share = `${Math.round((workoutCount / totals.workoutCount) * 100)}% of your workouts started ${dayPart === 'night' ? 'at' : 'in the'} ${dayPart}.`;
+  const share = `${Math.round((workoutCount / totals.workoutCount) * 100)}% of workouts began ${dayPart === 'night' ? 'at' : 'in the'} ${dayPart}.`;
 
   return (
     <>

@@ -24,7 +24,7 @@ function describeChange({ totals, previousTotals, isCurrentYear, year }: Recap):
     formatChange('durationSec', 'time'),
     formatChange('distanceM', 'distance'),
   ]);
-  return `${changes}\n${isCurrentYear ? `on this time in ${year - 1}` : `on ${year - 1}`}`;
+  return `${changes}\n${isCurrentYear ? `compared with this time in ${year - 1}` : `compared with ${year - 1}`}`;
 }
 
 export function TotalsPage({ recap, pictureSize }: RecapPageProps): ReactNode {
