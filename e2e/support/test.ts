@@ -1,0 +1,19 @@
+import { expect, test as baseTest } from '@playwright/test';
+
+/** Fails any test in which the page throws, or sends a request outside the preview's origin. */
+export const test = baseTest.extend({
+  page: async ({ page, context, baseURL }, runTest) => {
+    const pageErrors = [];
+    const foreignUrls = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack));
+    context.on('request', (request) => {
+      const url = new URL(request.url());
+      if (url.protocol !== 'data:' && url.origin !== baseURL) foreignUrls.push(url.href);
+    });
+
+    await runTest(page);
+
+    expect(pageErrors).toEqual([]);
+    expect(foreignUrls).toEqual([]);
+  },
+});
