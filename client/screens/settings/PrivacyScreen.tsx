@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
 import { Highlight, TitledCard } from '@/components/Card';
 import { StackHeader } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import type { ScreenProps } from '@/types/navigation';
 
 const TOPICS = [
   {
@@ -32,7 +34,7 @@ const TOPICS = [
   },
 ] as const;
 
-export function PrivacyScreen(): ReactNode {
+export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode {
   return (
     <Screen header={<StackHeader title="Privacy" />}>
       <Highlight>
@@ -50,6 +52,12 @@ export function PrivacyScreen(): ReactNode {
           </Text>
         </TitledCard>
       ))}
+      <Button
+        variant="outline"
+        icon="archive"
+        label="Back up your diary"
+        onPress={() => navigation.navigate('Backup')}
+      />
     </Screen>
   );
 }
