@@ -1,13 +1,15 @@
 // A diary on real, migrated SQLite in a temporary directory that is deleted after each test.
 import fs from 'node:fs';
 import os from 'node:os';
+import { fileURLToPath } from 'node:url';
 
 import { listWorkoutItems } from '@/db/timelineRepository';
-import { createId } from '@/lib/createId';
 import { DiaryManager } from '@/services/diary/DiaryManager';
 
 import { createNodeAdapters } from '../node/nodeAdapters';
 import { parseFixtureWorkout } from '../scenarios/fixture';
+
+export { createPickedDocument, createPickedMedia } from '../node/pickedFiles';
 
 /** Thursday, two days after the default workout of `createWorkoutFixture`. */
 export const TEST_TIME = Date.parse('2026-10-08T12:00:00+02:00');
@@ -52,20 +54,9 @@ export async function importFixtures(diary, ...workouts) {
   return listWorkouts(diary);
 }
 
-async function writePickedFile({ fileSystem }, name, content) {
-  const directory = new URL('picked', fileSystem.cacheDirectory).href;
-  const uri = `${directory}/${createId()}-${name}`;
-  await fileSystem.createDirectory(directory);
-  await fileSystem.writeFile(uri, content);
-  return uri;
-}
-
-export async function createPickedDocument(adapters, name, content) {
-  return { uri: await writePickedFile(adapters, name, content), name, byteCount: content.length };
-}
-
-/** A photo, or a video when `durationSec` is given. */
-export async function createPickedMedia(adapters, { content = 'bytes', durationSec = null } = {}) {
-  const [kind, name] = durationSec === null ? ['photo', 'photo.jpg'] : ['video', 'video.mov'];
-  return { uri: await writePickedFile(adapters, name, content), kind, durationSec };
+/** Lists the files at any depth below `directoryUri` by their relative paths. */
+export function listFiles(directoryUri) {
+  const path = fileURLToPath(directoryUri);
+  const names = fs.existsSync(path) ? [...fs.readdirSync(path, { recursive: true })] : [];
+  return names.filter((name) => fs.statSync(`${path}/${name}`).isFile()).sort();
 }

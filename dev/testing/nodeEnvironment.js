@@ -1,0 +1,11 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/** A test's `process.env` is a copy, so only the environment can change the real time zone. */
+module.exports = class NodeEnvironment extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.setProcessTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+};
