@@ -1,6 +1,6 @@
-import { and, between, count, desc, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { createId } from '@/lib/createId';
-import type { DateRange, LocalDate, Timestamp } from '@/types/time';
+import type { DateRange, LocalDate, Timestamp, ZonedTime } from '@/types/time';
 import type { CheckIn } from '@/types/venue';
 import type { Workout } from '@/types/workout';
 import type { Orm } from './database';
@@ -36,10 +36,20 @@ export function deleteCheckInRow(orm: Orm, checkInId: string): Promise<CheckIn |
   return orm.delete(checkIns).where(eq(checkIns.id, checkInId)).returning().get();
 }
 
+function buildAutoCondition(workoutId: string): SQL | undefined {
+  return and(eq(checkIns.workoutId, workoutId), eq(checkIns.source, 'auto'));
+}
+
 export async function deleteAutoCheckIns(orm: Orm, workoutId: string): Promise<void> {
-  await orm
-    .delete(checkIns)
-    .where(and(eq(checkIns.workoutId, workoutId), eq(checkIns.source, 'auto')));
+  await orm.delete(checkIns).where(buildAutoCondition(workoutId));
+}
+
+export async function moveAutoCheckIns(
+  orm: Orm,
+  workoutId: string,
+  start: ZonedTime,
+): Promise<void> {
+  await orm.update(checkIns).set(start).where(buildAutoCondition(workoutId));
 }
 
 export function listWorkoutCheckIns(orm: Orm, workoutId: string): Promise<CheckIn[]> {

@@ -1,9 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { createId } from '@/lib/createId';
 import { foldForSearch } from '@/lib/text';
 import type { Venue, VenueAutomation, VenueInput, WeeklyWindow } from '@/types/venue';
 import type { Orm } from './database';
-import { pauses, venues } from './schema';
+import { checkIns, pauses, venues, workouts } from './schema';
 
 export async function listVenues(orm: Orm): Promise<Venue[]> {
   const venueRows = await orm.select().from(venues).orderBy(venues.searchName);
@@ -37,8 +37,17 @@ export async function updateVenueAutomation(
   await orm.update(venues).set(changes).where(eq(venues.id, venueId));
 }
 
-/** Deletes the venue's check-ins and pauses, and keeps its workouts. */
+/** Deletes the venue's check-ins and pauses. Its workouts stay, and can match another venue. */
 export async function deleteVenue(orm: Orm, venueId: string): Promise<void> {
+  const otherVenueId = sql`(
+    select ${checkIns.venueId} from ${checkIns}
+    where ${checkIns.workoutId} = ${workouts.id} and ${checkIns.venueId} != ${venueId}
+    order by ${checkIns.time} limit 1
+  )`;
+  await orm
+    .update(workouts)
+    .set({ venueId: otherVenueId, venueMode: 'automatic' })
+    .where(eq(workouts.venueId, venueId));
   await orm.delete(venues).where(eq(venues.id, venueId));
 }
 

@@ -29,6 +29,8 @@ export interface ReportedRecording extends RecordingIdentity, Measurements {
 /** A recording whose UTC offset is decided, ready to be stored. */
 export interface IncomingRecording extends ReportedRecording {
   utcOffsetSec: number;
+  /** False when the source stated no offset, so that `utcOffsetSec` is the device zone's. */
+  hasSourceOffset: boolean;
 }
 
 export interface ManualWorkout extends Pick<
@@ -43,6 +45,8 @@ export interface Recording extends IncomingRecording {
   id: number;
   workoutId: string;
   isRemoved: boolean;
+  /** Set by "Keep separate". Its workout is then never merged with another one. */
+  isKeptSeparate: boolean;
   routePointCount: number;
   /** Computed only when the source reports no distance. */
   routeDistanceM: number | null;

@@ -59,13 +59,15 @@ export function resolveWorkoutSummary(
   const hrRecording = findMostSampled(ranked, 'hrSampleCount');
   const hrHistogram = hrRecording?.hrHistogram ?? null;
   const recordedType = ranked.find(({ activityType }) => activityType !== 'other')?.activityType;
-  const localDate = toLocalDate(primary.start, primary.utcOffsetSec);
+  const firstImported = ranked.reduce((first, other) => (other.id < first.id ? other : first));
+  const { utcOffsetSec } = ranked.find(({ hasSourceOffset }) => hasSourceOffset) ?? firstImported;
+  const localDate = toLocalDate(primary.start, utcOffsetSec);
 
   return {
     activityType: corrections.correctedActivityType ?? recordedType ?? 'other',
     start: primary.start,
     end: primary.end,
-    utcOffsetSec: primary.utcOffsetSec,
+    utcOffsetSec,
     localDate,
     weekStart: getWeekStart(localDate),
     durationSec: corrections.correctedDurationSec ?? primary.durationSec,

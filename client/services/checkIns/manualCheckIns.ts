@@ -38,10 +38,13 @@ export function addManualCheckIn(diary: DiaryStorage, venueId: string): Promise<
 /** Deletes a check-in. No automatic one replaces it, though a later manual one may. */
 export function deleteCheckIn(diary: DiaryStorage, checkInId: string): Promise<void> {
   return runWorkoutTransaction(diary, async (orm, context) => {
-    const workoutId = (await deleteCheckInRow(orm, checkInId))?.workoutId;
-    if (!workoutId) return;
-    await updateWorkout(orm, workoutId, { venueMode: 'manualOnly' });
-    await resolveVenue(orm, workoutId, context);
+    const checkIn = await deleteCheckInRow(orm, checkInId);
+    if (!checkIn?.workoutId) return;
+    const workout = await getWorkout(orm, checkIn.workoutId);
+    if (workout.venueId !== checkIn.venueId) return;
+
+    await updateWorkout(orm, workout.id, { venueMode: 'manualOnly' });
+    await resolveVenue(orm, workout.id, context);
   });
 }
 

@@ -1,3 +1,4 @@
+import { moveAutoCheckIns } from '@/db/checkInRepository';
 import type { Orm } from '@/db/database';
 import { listWorkoutRecordings } from '@/db/recordingRepository';
 import { saveBestEfforts } from '@/db/recordRepository';
@@ -43,6 +44,11 @@ export async function refreshWorkout(
     changes = { ...summary, ...routeColumns };
   }
   await updateWorkout(orm, workoutId, changes);
+
+  const { start, utcOffsetSec } = summary;
+  if (start !== previous.start || utcOffsetSec !== previous.utcOffsetSec) {
+    await moveAutoCheckIns(orm, workoutId, { time: start, utcOffsetSec });
+  }
 
   // Only a late route is matched again, so that a new or edited venue changes no past workout.
   const workout = { ...previous, ...changes };

@@ -13,6 +13,7 @@ import { getDeviceUtcOffsetSec } from '@/lib/time';
 import type { IncomingRecording, Recording, ReportedRecording } from '@/types/workout';
 import { updateCheckIns } from '../checkIns/updateCheckIns';
 import type { WriteContext } from '../writeContext';
+import { mergeMatchingWorkouts } from './mergeMatchingWorkouts';
 import { refreshWorkout } from './refreshWorkout';
 
 export type StoreResult =
@@ -24,6 +25,7 @@ function createRecordingRow(incoming: IncomingRecording, workoutId: string): Omi
     ...incoming,
     workoutId,
     isRemoved: false,
+    isKeptSeparate: false,
     hasPendingDetails: incoming.origin === 'health',
     detailFailureCount: 0,
     routePointCount: 0,
@@ -39,7 +41,6 @@ async function updateMeasurements(
   orm: Orm,
   stored: Recording,
   incoming: IncomingRecording,
-  context: WriteContext,
 ): Promise<Recording> {
   const changes = {
     ...incoming,
@@ -50,7 +51,6 @@ async function updateMeasurements(
     detailFailureCount: 0,
   };
   await updateRecording(orm, stored.id, changes);
-  await refreshWorkout(orm, stored.workoutId, context);
   return { ...stored, ...changes };
 }
 
@@ -67,6 +67,16 @@ async function addWorkout(
   return insertRecording(orm, row);
 }
 
+/** Keeping a stored offset stops a re-import abroad from shifting the workout's local time. */
+function resolveUtcOffset(reported: ReportedRecording, stored?: Recording): IncomingRecording {
+  const { utcOffsetSec, start } = reported;
+  return {
+    ...reported,
+    utcOffsetSec: utcOffsetSec ?? stored?.utcOffsetSec ?? getDeviceUtcOffsetSec(start),
+    hasSourceOffset: utcOffsetSec !== null || Boolean(stored?.hasSourceOffset),
+  };
+}
+
 /** The one way into the diary for a recording from the health store, a file or the user. */
 export async function storeRecording(
   orm: Orm,
@@ -74,27 +84,20 @@ export async function storeRecording(
   context: WriteContext,
 ): Promise<StoreResult> {
   const related = await listRelatedRecordings(orm, reported);
-  const stored = findStoredVersion(reported, related);
-  // Keeping a stored offset stops a re-import abroad from shifting the workout's local time.
-  const utcOffsetSec =
-    reported.utcOffsetSec ?? stored?.utcOffsetSec ?? getDeviceUtcOffsetSec(reported.start);
-  const incoming = { ...reported, utcOffsetSec };
-  if (stored) {
-    return {
-      outcome: 'alreadyStored',
-      recording: await updateMeasurements(orm, stored, incoming, context),
-    };
-  }
-
-  const tombstones = await listRelatedTombstones(orm, incoming);
-  if (tombstones.some((tombstone) => matchesTombstone(incoming, tombstone))) {
+  const tombstones = await listRelatedTombstones(orm, reported);
+  const stored = findStoredVersion(reported, related, tombstones);
+  const incoming = resolveUtcOffset(reported, stored);
+  if (!stored && tombstones.some((tombstone) => matchesTombstone(incoming, tombstone))) {
     return { outcome: 'deletedByUser' };
   }
 
-  const workoutId = findWorkoutToJoin(incoming, related);
+  const workoutId = stored?.workoutId ?? findWorkoutToJoin(incoming, related);
   if (!workoutId) return { outcome: 'added', recording: await addWorkout(orm, incoming, context) };
 
-  const recording = await insertRecording(orm, createRecordingRow(incoming, workoutId));
+  const recording = stored
+    ? await updateMeasurements(orm, stored, incoming)
+    : await insertRecording(orm, createRecordingRow(incoming, workoutId));
+  await mergeMatchingWorkouts(orm, recording, related);
   await refreshWorkout(orm, workoutId, context);
-  return { outcome: 'merged', recording };
+  return { outcome: stored ? 'alreadyStored' : 'merged', recording };
 }

@@ -6,10 +6,7 @@ import type { DiaryStorage } from '../diary/types';
 import { refreshWorkout } from '../recordings/refreshWorkout';
 import { runWorkoutTransaction } from '../writeContext';
 
-/**
- * Moves one recording of a merged workout into a workout of its own; the annotations stay. Only
- * new recordings are merged, so a later import leaves the two apart.
- */
+/** Moves one recording of a merged workout into a workout of its own; the annotations stay. */
 export function separateRecording(diary: DiaryStorage, recordingId: number): Promise<void> {
   return runWorkoutTransaction(diary, async (orm, context) => {
     const recording = await findRecording(orm, recordingId);
@@ -18,7 +15,7 @@ export function separateRecording(diary: DiaryStorage, recordingId: number): Pro
     const workoutId = createId();
     const summary = resolveWorkoutSummary([recording], NO_CORRECTIONS);
     await insertWorkout(orm, { ...summary, id: workoutId, importedAt: context.currentTime });
-    await updateRecording(orm, recordingId, { workoutId });
+    await updateRecording(orm, recordingId, { workoutId, isKeptSeparate: true });
     await refreshWorkout(orm, recording.workoutId, context);
     await refreshWorkout(orm, workoutId, context);
   });
