@@ -90,6 +90,14 @@ export async function listIdsAwaitingDetails(orm: Orm, recentFrom: Timestamp): P
   return rows.map(({ id }) => id);
 }
 
+/** Puts each recording whose route needed consent back in the detail queue. */
+export async function queueWithheldRoutes(orm: Orm): Promise<void> {
+  await orm
+    .update(recordings)
+    .set({ hasPendingDetails: true, detailFailureCount: 0 })
+    .where(and(eq(recordings.needsRouteConsent, true), IS_LIVE_IN_HEALTH));
+}
+
 export async function hasHealthRecordings(orm: Orm): Promise<boolean> {
   const rows = await orm
     .select({ id: recordings.id })

@@ -3,6 +3,7 @@ import { deleteTombstones } from '@/db/tombstoneRepository';
 import { listIdsWithOldAnalysis } from '@/db/workoutRepository';
 import { ROUTE_ANALYSIS_VERSION } from '@/lib/route/analyzeRoute';
 import { createStore } from '@/lib/store';
+import { createTaskQueue } from '@/lib/taskQueue';
 import { MS_PER_DAY } from '@/lib/time';
 import type { DiaryStorage } from '../diary/types';
 import { refreshWorkout } from '../recordings/refreshWorkout';
@@ -21,9 +22,11 @@ export class HealthImporter {
   readonly commitCount = createStore(0);
 
   private readonly diary: DiaryStorage;
+  private readonly enqueueTask = createTaskQueue();
   private activeImport: Promise<ImportStatus> | null = null;
   private hasNewRequest = false;
-  private isStopping = false;
+  private hasPendingReset = false;
+  private isStopped = false;
 
   constructor(diary: DiaryStorage) {
     this.diary = diary;
@@ -35,44 +38,52 @@ export class HealthImporter {
    */
   importWorkouts(): Promise<ImportStatus> {
     this.hasNewRequest = true;
-    this.activeImport ??= this.runImport()
-      .catch(getFailureStatus)
-      .then((status) => {
-        this.activeImport = null;
-        this.status.setState(status);
-        return status;
-      });
+    this.activeImport ??= this.serveRequests();
     return this.activeImport;
   }
 
-  /** Makes the next import read the whole history again. */
-  async resetAnchor({ restoresDeleted }: { restoresDeleted: boolean }): Promise<void> {
-    await this.stopImports();
-    try {
+  /** Ends the running import, and makes the next one read the whole history again. */
+  resetAnchor({ restoresDeleted }: { restoresDeleted: boolean }): Promise<void> {
+    this.hasPendingReset = true;
+    return this.enqueueTask(async () => {
+      this.hasPendingReset = false;
       await this.diary.settings.updateSettings({ lastImportAnchor: null });
       if (restoresDeleted) await this.diary.database.runTransaction(deleteTombstones);
-    } finally {
-      this.isStopping = false;
-    }
+    });
   }
 
   /** Ends the running import after its current commit, and makes later ones do nothing. */
-  async stopImports(): Promise<void> {
-    this.isStopping = true;
-    await this.activeImport;
+  stopImports(): Promise<void> {
+    this.isStopped = true;
+    return this.enqueueTask(() => Promise.resolve());
+  }
+
+  private isInterrupted(): boolean {
+    return this.isStopped || this.hasPendingReset;
+  }
+
+  /** Repeats the import until one has started after the latest request, however each one ends. */
+  private async serveRequests(): Promise<ImportStatus> {
+    let status: ImportStatus;
+    do {
+      status = await this.enqueueTask(() => this.runImport()).catch(getFailureStatus);
+    } while (this.hasNewRequest);
+    this.activeImport = null;
+    this.status.setState(status);
+    return status;
   }
 
   private async runImport(): Promise<ImportStatus> {
+    this.hasNewRequest = false;
+    if (this.isStopped) return { state: 'notStarted' };
+
     this.status.setState({ state: 'readingWorkouts', workoutCount: 0 });
     await this.backfillRouteAnalysis();
     const access = await this.diary.adapters.healthStore.getAccess();
     if (access !== 'granted' && access !== 'undisclosed') return { state: 'noAccess', access };
 
-    while (this.hasNewRequest && !this.isStopping) {
-      this.hasNewRequest = false;
-      await this.readWorkouts();
-      await this.readDetails();
-    }
+    await this.readWorkouts();
+    await this.readDetails();
     return { state: 'complete', isAccessConfirmed: access === 'granted' };
   }
 
@@ -82,7 +93,7 @@ export class HealthImporter {
       workoutCount += batchCount;
       this.status.setState({ state: 'readingWorkouts', workoutCount });
       this.reportCommit();
-      if (this.isStopping) return;
+      if (this.isInterrupted()) return;
     }
   }
 
@@ -92,7 +103,7 @@ export class HealthImporter {
       listIdsAwaitingDetails(orm, recentFrom),
     );
     for (const [completedCount, recordingId] of ids.entries()) {
-      if (this.isStopping || this.hasNewRequest) return;
+      if (this.isInterrupted() || this.hasNewRequest) return;
       this.status.setState({ state: 'readingDetails', completedCount, totalCount: ids.length });
       if (await importDetails(this.diary, recordingId)) this.reportCommit();
     }
@@ -104,7 +115,7 @@ export class HealthImporter {
       listIdsWithOldAnalysis(orm, ROUTE_ANALYSIS_VERSION),
     );
     for (const workoutId of ids) {
-      if (this.isStopping) return;
+      if (this.isInterrupted()) return;
       await runWorkoutTransaction(diary, (orm, context) => refreshWorkout(orm, workoutId, context));
       this.reportCommit();
     }

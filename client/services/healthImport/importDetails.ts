@@ -1,8 +1,8 @@
-import { findRecording } from '@/db/recordingRepository';
+import { findRecording, queueWithheldRoutes } from '@/db/recordingRepository';
 import { HealthStoreError } from '@/platform/health/HealthStoreError';
 import type { HealthStore } from '@/platform/health/types';
 import type { Recording } from '@/types/workout';
-import type { DiaryStorage } from '../diary/types';
+import type { Diary, DiaryStorage } from '../diary/types';
 import { type RecordingDetails, storeDetails } from '../recordings/storeDetails';
 import { runWorkoutTransaction } from '../writeContext';
 
@@ -83,7 +83,7 @@ export async function importDetails(diary: DiaryStorage, recordingId: number): P
 
 /** Asks the user to share one route. Returns false when they decline. */
 export async function importRouteWithConsent(
-  diary: DiaryStorage,
+  diary: Diary,
   { id, healthUuid }: Recording,
 ): Promise<boolean> {
   if (healthUuid === null) throw new RangeError(`Recording ${id} has no healthUuid`);
@@ -92,6 +92,9 @@ export async function importRouteWithConsent(
   await runWorkoutTransaction(diary, async (orm, context) => {
     const recording = await findRecording(orm, id);
     if (recording) await storeDetails(orm, recording, { route }, context);
+    // The same dialog lets the user allow all routes.
+    await queueWithheldRoutes(orm);
   });
+  void diary.healthImporter.importWorkouts();
   return true;
 }
