@@ -5,17 +5,34 @@ import { assertFreeSpace, createTemporaryDirectory } from './temporaryFiles';
 
 const ZIP_SIGNATURE_LENGTH = 4;
 
-/** Copies a picked document into a temporary directory, which is deleted when `task` settles. */
+async function transferDocument(
+  fileSystem: FileSystem,
+  picked: PickedDocument,
+  targetUri: string,
+): Promise<void> {
+  if (picked.isTemporaryCopy) return fileSystem.moveFile(picked.uri, targetUri);
+  await assertFreeSpace(fileSystem, picked.byteCount ?? 0);
+  await fileSystem.copyFile(picked.uri, targetUri);
+}
+
+/** Deletes the picker's copy of a document, and never the user's original. */
+export async function deleteTemporaryCopy(
+  fileSystem: FileSystem,
+  picked: PickedDocument,
+): Promise<void> {
+  if (picked.isTemporaryCopy) await fileSystem.deleteEntry(picked.uri);
+}
+
+/** Puts a picked document in a temporary directory, which is deleted when `task` settles. */
 export async function withLocalCopy<Result>(
   fileSystem: FileSystem,
   picked: PickedDocument,
   task: (uri: string, temporaryDirectory: string) => Promise<Result>,
 ): Promise<Result> {
-  await assertFreeSpace(fileSystem, picked.byteCount ?? 0);
   const directory = await createTemporaryDirectory(fileSystem);
   try {
     const uri = `${directory}/document`;
-    await fileSystem.copyFile(picked.uri, uri).catch((error: unknown) => {
+    await transferDocument(fileSystem, picked, uri).catch((error: unknown) => {
       const message = getUserMessage(
         error,
         'This file couldn’t be opened. If it’s in the cloud, download it first.',
@@ -25,6 +42,7 @@ export async function withLocalCopy<Result>(
     return await task(uri, directory);
   } finally {
     await fileSystem.deleteEntry(directory);
+    await deleteTemporaryCopy(fileSystem, picked);
   }
 }
 

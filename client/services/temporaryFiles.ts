@@ -1,12 +1,13 @@
 import { createId } from '@/lib/createId';
 import { DISK_FULL_MESSAGE, UserFacingError } from '@/lib/UserFacingError';
+import { TEMPORARY_DIRECTORY_NAME } from '@/platform/files/cacheDirectories';
 import type { FileSystem } from '@/platform/files/types';
 
 /** Left free for the database's own writes. */
 const RESERVED_BYTE_COUNT = 20_000_000;
 
 function getTemporaryRoot(fileSystem: FileSystem): string {
-  return `${fileSystem.cacheDirectory}/temporary`;
+  return `${fileSystem.cacheDirectory}/${TEMPORARY_DIRECTORY_NAME}`;
 }
 
 export async function createTemporaryDirectory(fileSystem: FileSystem): Promise<string> {

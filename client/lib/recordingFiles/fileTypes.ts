@@ -23,3 +23,7 @@ export function isFitFile(headerBytes: Uint8Array): boolean {
 export function isRecordingFileName(name: string): boolean {
   return RECORDING_EXTENSION.test(name) && !MACOS_METADATA_PATH.test(name);
 }
+
+export function isArchiveFileName(name: string): boolean {
+  return /\.zip$/i.test(name) && !MACOS_METADATA_PATH.test(name);
+}

@@ -24,6 +24,7 @@ export const REFUSAL_REASONS = {
   invalidTimes:
     'The times in this file are not in the standard form, such as 2026-07-01T06:00:00Z.',
   invalidDate: 'This recording has no usable date. The device’s clock may not have been set.',
+  futureStart: 'This recording starts in the future. The device’s clock may have been wrong.',
   fileTooLarge: `This file is larger than ${MAX_FILE_BYTES / BYTES_PER_MB} MB.`,
   contentTooLarge: `This file unpacks to more than ${MAX_DECOMPRESSED_BYTES / BYTES_PER_MB} MB.`,
   tooLong: `This recording spans more than ${MAX_RECORDING_DAYS} days.`,

@@ -1,26 +1,51 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { createDeviceDocumentPicker } from './deviceDocumentPicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const picker = createDeviceDocumentPicker();
 
-it.each([2048, null])('returns a document whose provider reports the size %s', async (size) => {
-  const uri = 'content://com.android.providers.downloads.documents/document/msf%3A42';
+async function pickFile(size) {
+  const source = new File(Paths.document, 'Run.FIT');
+  source.write('fit');
   const asset = {
-    uri,
+    uri: source.uri,
     name: 'Run.FIT',
     size,
     mimeType: 'application/octet-stream',
     lastModified: 0,
   };
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+  const [document] = await picker.pickDocuments({ allowsMultiple: true });
+  return { source, document };
+}
 
-  const documents = await picker.pickDocuments({ allowsMultiple: true });
+it.each([2048, null])('returns a document whose provider reports the size %s', async (size) => {
+  const { document } = await pickFile(size);
 
-  expect(documents).toEqual([{ uri, name: 'Run.FIT', byteCount: size }]);
+  expect(document).toMatchObject({ name: 'Run.FIT', byteCount: size });
+  expect(await new File(document.uri).text()).toBe('fit');
 });
+
+if (Platform.OS === 'ios') {
+  it("moves the picker's copy to the temporary directory", async () => {
+    const { source, document } = await pickFile(3);
+
+    expect(document).toMatchObject({
+      uri: expect.stringContaining('/temporary/'),
+      isTemporaryCopy: true,
+    });
+    expect(source.exists).toBe(false);
+  });
+} else {
+  it("leaves the user's original where it is", async () => {
+    const { source, document } = await pickFile(3);
+
+    expect(document).toEqual({ uri: source.uri, name: 'Run.FIT', byteCount: 3 });
+  });
+}
 
 it('returns no documents when the user cancels', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });

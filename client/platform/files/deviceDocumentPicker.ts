@@ -1,6 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File } from 'expo-file-system';
-import type { DocumentPicker } from './types';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { createId } from '@/lib/createId';
+import { TEMPORARY_DIRECTORY_NAME } from './cacheDirectories';
+import type { DocumentPicker, PickedDocument } from './types';
 
 // The codes of iOS and Android.
 const CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
@@ -9,6 +12,15 @@ function isCancellation(error: unknown): boolean {
   return (
     error instanceof Error && 'code' in error && CANCELLATION_CODES.includes(String(error.code))
   );
+}
+
+/** Moves the picker's copy to where it cannot outlive the next launch or "Delete all app data". */
+async function moveToTemporaryDirectory(picked: PickedDocument): Promise<PickedDocument> {
+  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  const target = new File(directory, createId());
+  await new File(picked.uri).move(target);
+  return { ...picked, uri: target.uri, isTemporaryCopy: true };
 }
 
 export function createDeviceDocumentPicker(): DocumentPicker {
@@ -21,7 +33,15 @@ export function createDeviceDocumentPicker(): DocumentPicker {
         // Android would copy on the main thread, which freezes the app for a large archive.
         copyToCacheDirectory: false,
       });
-      return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, byteCount: size ?? null }));
+      const documents = (assets ?? []).map(({ uri, name, size }) => ({
+        uri,
+        name,
+        byteCount: size ?? null,
+      }));
+      // The iOS picker opens with `asCopy: true`; Android's returns the user's original.
+      return Platform.OS === 'ios'
+        ? Promise.all(documents.map(moveToTemporaryDirectory))
+        : documents;
     },
 
     async pickDestination() {

@@ -23,11 +23,13 @@ export interface FileSystem {
 }
 
 export interface PickedDocument {
-  /** Readable only through `FileSystem.copyFile`. */
+  /** The user's original is readable only through `FileSystem.copyFile`. */
   uri: string;
   /** Chosen by the user, so never use it as a path segment. */
   name: string;
   byteCount: number | null;
+  /** True when `uri` is the app's own copy, which the caller moves or deletes. */
+  isTemporaryCopy?: boolean;
 }
 
 /** A directory outside the app that the user chose. */

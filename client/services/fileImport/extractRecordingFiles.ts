@@ -1,12 +1,12 @@
 import { splitIntoBatches, sumBy } from '@/lib/collections';
-import { isRecordingFileName } from '@/lib/recordingFiles/fileTypes';
+import { isArchiveFileName, isRecordingFileName } from '@/lib/recordingFiles/fileTypes';
 import {
   MAX_ARCHIVE_BYTES,
   MAX_ARCHIVE_ENTRY_COUNT,
   MAX_DECOMPRESSED_BYTES,
 } from '@/lib/recordingFiles/limits';
 import { REFUSAL_REASONS } from '@/lib/recordingFiles/refusals';
-import { UserFacingError } from '@/lib/UserFacingError';
+import { getUserMessage, UserFacingError } from '@/lib/UserFacingError';
 import type { Adapters } from '@/platform/types';
 import type { ZipEntry } from '@/platform/zip/types';
 import { ZipError, type ZipErrorCode } from '@/platform/zip/ZipError';
@@ -24,27 +24,39 @@ const ZIP_REFUSALS: Record<ZipErrorCode, string> = {
 
 export type ExtractedFile = { name: string; uri: string } | { name: string; refusal: string };
 
+/** What one picked zip and the zips inside it hold so far. They share the limits. */
+export interface ArchiveUsage {
+  entryCount: number;
+  byteCount: number;
+}
+
 function getZipRefusal(error: unknown): string {
-  if (error instanceof ZipError) return ZIP_REFUSALS[error.code];
+  if (error instanceof ZipError) return getUserMessage(error, ZIP_REFUSALS[error.code]);
   throw error;
 }
 
-/** Lists an archive's recording files. Rejects with a `UserFacingError` to refuse the archive. */
+/**
+ * Lists an archive's recording files and zips, and adds them to `usage`. Rejects with a
+ * `UserFacingError` to refuse the archive.
+ */
 export async function listRecordingEntries(
   { zip }: Adapters,
   archiveUri: string,
+  usage: ArchiveUsage,
 ): Promise<ZipEntry[]> {
   const allEntries = await zip.listEntries(archiveUri).catch((error: unknown) => {
     throw new UserFacingError(getZipRefusal(error), { cause: error });
   });
-  if (allEntries.length > MAX_ARCHIVE_ENTRY_COUNT)
-    throw new UserFacingError(REFUSAL_REASONS.tooManyEntries);
+  const entries = allEntries.filter(
+    ({ path }) => isRecordingFileName(path) || isArchiveFileName(path),
+  );
+  usage.entryCount += allEntries.length;
+  usage.byteCount += sumBy(entries, ({ byteCount }) => byteCount);
 
-  const entries = allEntries.filter(({ path }) => isRecordingFileName(path));
-  if (entries.length === 0) throw new UserFacingError(REFUSAL_REASONS.emptyArchive);
-  if (sumBy(entries, ({ byteCount }) => byteCount) > MAX_ARCHIVE_BYTES) {
-    throw new UserFacingError(REFUSAL_REASONS.archiveTooLarge);
-  }
+  const { tooManyEntries, archiveTooLarge, emptyArchive } = REFUSAL_REASONS;
+  if (usage.entryCount > MAX_ARCHIVE_ENTRY_COUNT) throw new UserFacingError(tooManyEntries);
+  if (usage.byteCount > MAX_ARCHIVE_BYTES) throw new UserFacingError(archiveTooLarge);
+  if (entries.length === 0) throw new UserFacingError(emptyArchive);
   return entries;
 }
 
@@ -79,7 +91,8 @@ export async function* extractRecordingFiles(
   entries: ZipEntry[],
   outputDirectory: string,
 ): AsyncGenerator<ExtractedFile, void> {
-  const isTooLarge = ({ byteCount }: ZipEntry): boolean => byteCount > MAX_DECOMPRESSED_BYTES;
+  const isTooLarge = ({ path, byteCount }: ZipEntry): boolean =>
+    byteCount > MAX_DECOMPRESSED_BYTES && !isArchiveFileName(path);
   for (const { path } of entries.filter(isTooLarge)) {
     yield { name: path, refusal: REFUSAL_REASONS.contentTooLarge };
   }

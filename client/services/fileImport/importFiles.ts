@@ -1,12 +1,17 @@
+import { isArchiveFileName } from '@/lib/recordingFiles/fileTypes';
 import { MAX_ARCHIVE_BYTES, MAX_FILE_BYTES } from '@/lib/recordingFiles/limits';
 import { readRecordingFile } from '@/lib/recordingFiles/readRecordingFile';
 import { REFUSAL_REASONS } from '@/lib/recordingFiles/refusals';
 import { getUserMessage, UserFacingError } from '@/lib/UserFacingError';
 import type { PickedDocument } from '@/platform/files/types';
 import type { DiaryStorage } from '../diary/types';
-import { isZipFile, withLocalCopy } from '../pickedDocuments';
+import { deleteTemporaryCopy, isZipFile, withLocalCopy } from '../pickedDocuments';
 import type { StoreResult } from '../recordings/storeRecording';
-import { extractRecordingFiles, listRecordingEntries } from './extractRecordingFiles';
+import {
+  type ArchiveUsage,
+  extractRecordingFiles,
+  listRecordingEntries,
+} from './extractRecordingFiles';
 import { storeFileRecordings } from './storeFileRecordings';
 
 export type FileResult =
@@ -25,12 +30,22 @@ export interface FileImportOptions {
   onProgress?: (progress: FileImportProgress) => void;
 }
 
+interface Archive {
+  uri: string;
+  /** 0 for a picked zip, and 1 for a zip inside it. */
+  depth: number;
+  usage: ArchiveUsage;
+}
+
+/** Garmin's account export keeps its recordings in zips inside the zip. */
+const MAX_ARCHIVE_DEPTH = 1;
+
 function createRefusal(name: string, error: unknown): FileResult {
   return { name, refusal: getUserMessage(error, 'This workout couldn’t be saved. Try again.') };
 }
 
 async function importFile(diary: DiaryStorage, name: string, uri: string): Promise<FileResult> {
-  const { fileSystem } = diary.adapters;
+  const { fileSystem, getCurrentTime } = diary.adapters;
   try {
     const byteCount = await fileSystem.getFileSize(uri);
     if (byteCount === null) return { name, refusal: REFUSAL_REASONS.damaged };
@@ -38,6 +53,9 @@ async function importFile(diary: DiaryStorage, name: string, uri: string): Promi
 
     const content = await readRecordingFile(await fileSystem.readBytes(uri));
     if (content.status === 'refused') return { name, refusal: content.reason };
+    if (content.recordings.some(({ start }) => start > getCurrentTime())) {
+      return { name, refusal: REFUSAL_REASONS.futureStart };
+    }
     const outcomes = await storeFileRecordings(diary, content.recordings);
     return { name, isRecovered: content.status === 'recovered', outcomes };
   } catch (error) {
@@ -60,33 +78,49 @@ export async function importFiles(
     onProgress?.({ completedCount: results.length, totalCount });
   }
 
-  async function importArchive(archiveUri: string, outputDirectory: string): Promise<void> {
-    const entries = await listRecordingEntries(adapters, archiveUri);
+  async function importArchive(
+    { uri, depth, usage }: Archive,
+    temporaryDirectory: string,
+  ): Promise<void> {
+    const entries = await listRecordingEntries(adapters, uri, usage);
+    const outputDirectory = `${temporaryDirectory}/entries-${depth}`;
     totalCount += entries.length - 1;
-    for await (const file of extractRecordingFiles(
-      adapters,
-      archiveUri,
-      entries,
-      outputDirectory,
-    )) {
+
+    for await (const file of extractRecordingFiles(adapters, uri, entries, outputDirectory)) {
       if (signal?.aborted) return;
-      addResult('refusal' in file ? file : await importFile(diary, file.name, file.uri));
+      const { name } = file;
+      if ('refusal' in file) {
+        addResult(file);
+      } else if (!isArchiveFileName(name)) {
+        addResult(await importFile(diary, name, file.uri));
+      } else if (depth === MAX_ARCHIVE_DEPTH) {
+        addResult({ name, refusal: REFUSAL_REASONS.nestedArchive });
+      } else {
+        await importArchive({ uri: file.uri, depth: depth + 1, usage }, temporaryDirectory).catch(
+          (error: unknown) => addResult(createRefusal(name, error)),
+        );
+      }
     }
   }
 
   async function importDocument(picked: PickedDocument): Promise<void> {
-    if ((picked.byteCount ?? 0) > MAX_ARCHIVE_BYTES)
+    if (signal?.aborted) return deleteTemporaryCopy(adapters.fileSystem, picked);
+    if ((picked.byteCount ?? 0) > MAX_ARCHIVE_BYTES) {
+      await deleteTemporaryCopy(adapters.fileSystem, picked);
       throw new UserFacingError(REFUSAL_REASONS.archiveTooLarge);
+    }
     await withLocalCopy(adapters.fileSystem, picked, async (uri, temporaryDirectory) => {
-      if (await isZipFile(adapters.fileSystem, uri))
-        await importArchive(uri, `${temporaryDirectory}/entries`);
-      else addResult(await importFile(diary, picked.name, uri));
+      if (await isZipFile(adapters.fileSystem, uri)) {
+        const usage = { entryCount: 0, byteCount: 0 };
+        await importArchive({ uri, depth: 0, usage }, temporaryDirectory);
+      } else {
+        addResult(await importFile(diary, picked.name, uri));
+      }
     });
   }
 
   onProgress?.({ completedCount: 0, totalCount });
   for (const picked of pickedDocuments) {
-    if (signal?.aborted) break;
     await importDocument(picked).catch((error: unknown) =>
       addResult(createRefusal(picked.name, error)),
     );
