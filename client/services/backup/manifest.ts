@@ -5,7 +5,7 @@ import type { Timestamp } from '@/types/time';
 export const MANIFEST_FILE_NAME = 'manifest.json';
 
 const FORMAT_NAME = 'laurel-backup';
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
 
 /** Every format version keeps these fields, so that an older app can tell that it is too old. */
 export const manifestSchema = z.object({

@@ -18,6 +18,7 @@ import {
   readSettingsFile,
   SETTINGS_FILE_NAME,
 } from '../diary/diaryFiles';
+import { loadPointer } from '../diary/diaryPointer';
 import { isZipFile, withLocalCopy } from '../pickedDocuments';
 import { assertFreeSpace } from '../temporaryFiles';
 import { isFromNewerApp, type Manifest, MANIFEST_FILE_NAME, manifestSchema } from './manifest';
@@ -124,9 +125,12 @@ export function stageRestore(
   });
 }
 
-export function discardStagedRestore(
-  { fileSystem }: Adapters,
+/** Does nothing once the restore has been applied. */
+export async function discardStagedRestore(
+  adapters: Adapters,
   { diaryId }: StagedRestore,
 ): Promise<void> {
-  return fileSystem.deleteEntry(getDiaryDirectory(fileSystem, diaryId));
+  const { activeId, previousId } = await loadPointer(adapters);
+  if (diaryId === activeId || diaryId === previousId) return;
+  await adapters.fileSystem.deleteEntry(getDiaryDirectory(adapters.fileSystem, diaryId));
 }

@@ -1,6 +1,7 @@
 import { createStore } from '@/lib/store';
 import { createTaskQueue } from '@/lib/taskQueue';
 import type { Adapters } from '@/platform/types';
+import { getDiaryDirectory, readSettingsFile } from './diaryFiles';
 import { type DiaryPointer, savePointer } from './diaryPointer';
 import { openDiary } from './openDiary';
 import type { Diary } from './types';
@@ -33,7 +34,10 @@ export class DiaryManager {
    * fails, the current diary opens again.
    */
   switchDiary(ids: Pick<DiaryPointer, 'activeId' | 'previousId'>): Promise<void> {
+    const { fileSystem } = this.adapters;
     return this.enqueueTask(async () => {
+      // A pointer to a directory without valid settings would fail at every launch.
+      await readSettingsFile(fileSystem, getDiaryDirectory(fileSystem, ids.activeId));
       try {
         await this.ensureClosed();
         await savePointer(this.adapters, { ...ids, hasPendingSettings: true });
@@ -60,8 +64,9 @@ export class DiaryManager {
     const state = this.state.getState();
     if (state.status !== 'open') return;
     this.state.setState({ status: 'closed' });
-    const { healthImporter, enqueueMediaTask, database } = state.diary;
+    const { healthImporter, enqueueMediaTask, database, settings } = state.diary;
     await healthImporter.stopImports();
+    await settings.close();
     await enqueueMediaTask(() => database.close());
   }
 }

@@ -1,4 +1,5 @@
 import { createDefaultSettings } from '@/lib/validation/settings';
+import { MEDIA_CACHE_DIRECTORY_NAMES } from '@/platform/files/cacheDirectories';
 import { PENDING_PICK_KEY } from '../media/pickMedia';
 import { createDiaryDirectory, getDiaryDirectory, writeSettingsFile } from './diaryFiles';
 import type { DiaryManager } from './DiaryManager';
@@ -13,5 +14,8 @@ export async function deleteAllData(diaryManager: DiaryManager): Promise<void> {
   await location.setGeofences([]);
   await backgroundImport.unregisterTask();
   await keyValueStore.removeItem(PENDING_PICK_KEY);
+  for (const name of MEDIA_CACHE_DIRECTORY_NAMES) {
+    await fileSystem.deleteEntry(`${fileSystem.cacheDirectory}/${name}`);
+  }
   await diaryManager.switchDiary({ activeId: diaryId, previousId: null });
 }

@@ -9,6 +9,8 @@ const SETTINGS_KEY = 'settings';
 export interface SettingsStore extends ReadonlyStore<Settings> {
   /** Publishes the change only after it is stored. */
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
+  /** Rejects later updates, which would overwrite the settings of the next diary. */
+  close: () => Promise<void>;
 }
 
 export function saveSettings({ keyValueStore }: Adapters, settings: Settings): Promise<void> {
@@ -23,14 +25,21 @@ export async function openSettingsStore(adapters: Adapters): Promise<SettingsSto
       : settingsSchema.parse(JSON.parse(json)),
   );
   const enqueueTask = createTaskQueue();
+  let isClosed = false;
   return {
     getState,
     subscribe,
     updateSettings: (changes) =>
       enqueueTask(async () => {
+        if (isClosed) throw new Error('updateSettings was called after close');
         const settings = { ...getState(), ...changes };
         await saveSettings(adapters, settings);
         setState(settings);
+      }),
+    close: () =>
+      enqueueTask(() => {
+        isClosed = true;
+        return Promise.resolve();
       }),
   };
 }
