@@ -37,6 +37,7 @@ async function storeItem(
         () => true,
         () => false,
       );
+    if (!hasThumbnail) await fileSystem.deleteEntry(resolveMediaUri(diary, thumbUri));
     const item = { id, workoutId, kind, localUri, thumbUri: hasThumbnail ? thumbUri : null };
     await diary.database.runTransaction((orm) =>
       insertMedia(orm, { ...item, createdAt: getCurrentTime() }),
@@ -56,10 +57,11 @@ async function attachItem(
   if (Math.round(item.durationSec ?? 0) > MAX_VIDEO_DURATION_SEC) {
     return `Videos can be up to ${MAX_VIDEO_DURATION_SEC / 60} minutes long.`;
   }
-  if ((await diary.database.runQuery((orm) => countMedia(orm, workoutId))) >= MAX_MEDIA_COUNT) {
-    return `A workout holds up to ${MAX_MEDIA_COUNT} photos and videos.`;
-  }
   try {
+    const mediaCount = await diary.database.runQuery((orm) => countMedia(orm, workoutId));
+    if (mediaCount >= MAX_MEDIA_COUNT) {
+      return `A workout holds up to ${MAX_MEDIA_COUNT} photos and videos.`;
+    }
     await storeItem(diary, workoutId, item);
     return null;
   } catch (error) {

@@ -15,7 +15,13 @@ export async function exportRoute(
     const samples = await getHrSamples(orm, workout.hrRecordingId);
     return { fileName: createGpxFileName(workout), gpx: createGpx(workout, route, samples) };
   });
-  const uri = `${await createTemporaryDirectory(adapters.fileSystem)}/${fileName}`;
-  await adapters.fileSystem.writeFile(uri, gpx);
+  const { fileSystem } = adapters;
+  const uri = `${await createTemporaryDirectory(fileSystem)}/${fileName}`;
+  try {
+    await fileSystem.writeFile(uri, gpx);
+  } catch (error) {
+    await fileSystem.deleteEntry(uri);
+    throw error;
+  }
   await adapters.sharing.shareFile(uri, 'application/gpx+xml');
 }
