@@ -1,5 +1,6 @@
-import { and, count, eq, isNotNull, lte, max, min, sql } from 'drizzle-orm';
+import { and, count, eq, gt, isNotNull, lte, max, min, sql } from 'drizzle-orm';
 import { ACTIVITIES } from '@/constants/activities';
+import { listMeasuredBpm } from '@/lib/heartRate/histogram';
 import { MAX_ESTIMATED_HR } from '@/lib/heartRate/zones';
 import { MIN_PACE_DISTANCE_M } from '@/lib/pace';
 import type { RecapWorkout } from '@/lib/recap/summarizeYear';
@@ -143,7 +144,17 @@ export async function getHighestRecordedHr(orm: Orm): Promise<number | null> {
     .select({ bpm: max(workouts.maxHr) })
     .from(workouts)
     .where(lte(workouts.maxHr, MAX_ESTIMATED_HR));
-  return row?.bpm ?? null;
+  if (row?.bpm) return row.bpm;
+
+  // Every workout with samples peaks above the limit, so only its other samples can tell.
+  const rows = await orm
+    .select({ hrHistogram: workouts.hrHistogram })
+    .from(workouts)
+    .where(gt(workouts.maxHr, MAX_ESTIMATED_HR));
+  const plausibleBpm = rows
+    .flatMap(({ hrHistogram }) => (hrHistogram ? listMeasuredBpm(hrHistogram) : []))
+    .filter((bpm) => bpm <= MAX_ESTIMATED_HR);
+  return plausibleBpm.length > 0 ? Math.max(...new Set(plausibleBpm)) : null;
 }
 
 export async function getFirstWorkoutDate(orm: Orm): Promise<LocalDate | null> {

@@ -28,6 +28,11 @@ export function getMaxBpm({ minBpm, durationsMs }: HrHistogram): number {
   return minBpm + durationsMs.length - 1;
 }
 
+/** Lists the heart rates at which any time was spent. */
+export function listMeasuredBpm({ minBpm, durationsMs }: HrHistogram): number[] {
+  return durationsMs.flatMap((durationMs, index) => (durationMs > 0 ? [minBpm + index] : []));
+}
+
 /** Weighted by time. Returns null when the samples cover no time. */
 export function calculateAverageBpm({ minBpm, durationsMs }: HrHistogram): number | null {
   const totalMs = sumValues(durationsMs);

@@ -27,7 +27,7 @@ function createDurationPartField(max: number): z.ZodMiniType<number | null, stri
 
 const figureFields = z.object({
   activityType: z.enum(ACTIVITY_TYPES),
-  hours: createDurationPartField(99),
+  hours: createDurationPartField(MAX_WORKOUT_DURATION_SEC / 3600),
   minutes: createDurationPartField(999),
   seconds: createDurationPartField(59),
   distance: createOptionalNumberField(
