@@ -27,6 +27,24 @@
       #root * {
         scrollbar-width: none;
       }
+      /* Gives the browser's switch the shape of the phone's. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+      }
+      div:has(> input[role='switch']) > div:first-child {
+        height: 100%;
+        border-radius: 16px !important;
+      }
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        width: 27px !important;
+        height: 27px !important;
+        margin: 2px !important;
+        background: #fff !important;
+      }
+      div:has(> input[role='switch']:checked) > div:nth-child(2) {
+        margin-left: -29px !important;
+      }
       #status {
         position: fixed;
         inset: 0;

@@ -41,6 +41,7 @@ const WORKOUTS = [
 /** Extreme values, long names, notices and failures. */
 export async function runEdgeCaseTour(page, inspectScreen) {
   await openFixture(page, { workouts: WORKOUTS, settings: { units: 'mi', streakTarget: 14 } });
+  await getControl(page, /^Swimming, /).waitFor();
   await runDevAction(page, 'Remove the newest');
   await refreshTimeline(page);
   await createVenue(page, LONG_VENUE_NAME, ORIGIN);

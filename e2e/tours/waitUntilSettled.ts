@@ -13,9 +13,11 @@ export async function waitUntilSettled(page) {
     });
     while (stableFrameCount < requiredFrameCount) {
       await new Promise(requestAnimationFrame);
-      const skeletons = [...document.querySelectorAll('[aria-label="Loading"]')];
+      const indicators = [
+        ...document.querySelectorAll('[aria-label="Loading"], [aria-busy="true"]'),
+      ];
       const isBusy =
-        skeletons.some((skeleton) => !skeleton.closest('[aria-hidden="true"]')) ||
+        indicators.some((indicator) => !indicator.closest('[aria-hidden="true"]')) ||
         [...document.images].some(
           (image) => !image.complete && image.checkVisibility() && image.loading !== 'lazy',
         );

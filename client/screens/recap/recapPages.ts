@@ -21,7 +21,7 @@ export const RECAP_PAGES: readonly RecapPageDefinition[] = [
   { title: 'Your longest workout', Content: LongestWorkoutPage },
   { title: 'Your best streak', Content: BestStreakPage },
   { title: 'Your busiest month', Content: BusiestMonthPage },
-  { title: 'Your most-visited venue', Content: TopVenuePage },
+  { title: 'Most-visited venue', Content: TopVenuePage },
   { title: 'Your top tag', Content: TopTagPage },
   { title: 'Milestones reached', Content: MilestonesPage },
   { title: 'When you train', Content: PatternsPage },

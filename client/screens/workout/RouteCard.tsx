@@ -9,7 +9,7 @@ import { useExportRoute, useWorkoutDetail } from '@/hooks/useWorkouts';
 import { RouteMap } from './RouteMap';
 
 export const RouteFrame = styled(MapFrame)`
-  height: 264px;
+  height: 272px;
 `;
 
 const Controls = styled(Row)`

@@ -39,8 +39,8 @@ function createMarkers({ start, finish, bounds }: RouteShape, splits: Split[]): 
 
 /** Leaves a margin around the route, and more below it, where the card has its controls. */
 function createRegion({ bounds }: RouteShape): MapRegion {
-  const region = scaleBounds(bounds, 1.22);
-  return { ...region, lat: region.lat - region.latDelta * 0.1, latDelta: region.latDelta * 1.2 };
+  const region = scaleBounds(bounds, 1.25);
+  return { ...region, lat: region.lat - region.latDelta * 0.1, latDelta: region.latDelta * 1.22 };
 }
 
 export function RouteMap({ routeShape, splits, isInteractive }: RouteMapProps): ReactNode {

@@ -27,7 +27,7 @@ export function WorkoutScreen({ route }: ScreenProps<'Workout'>): ReactNode {
 
   return (
     <Screen header={<StackHeader title={title} action={query.data ? menuAction : undefined} />}>
-      <QueryContent query={query} skeletonHeights={[264, 28, 150, 300]}>
+      <QueryContent query={query} skeletonHeights={[272, 28, 150, 300]}>
         {(workout) =>
           workout ? (
             <>

@@ -21,7 +21,7 @@ interface RadialBarsProps {
   labels: string[];
 }
 
-// In a view box of 100 units around the origin.
+// In a view box of about 100 units around the origin.
 const INNER_RADIUS = 25;
 const OUTER_RADIUS = 37;
 const LABEL_RADIUS = 45;
@@ -40,6 +40,7 @@ export function RadialBars({
   children,
 }: PropsWithChildren<RadialBarsProps>): ReactNode {
   const { colors } = useTheme();
+  const fontSize = (TYPOGRAPHY.chart.fontSize * 100) / size;
   return (
     <View>
       <Svg aria-hidden width={size} height={size} viewBox="-52 -52 104 104">
@@ -69,10 +70,10 @@ export function RadialBars({
             <SvgText
               key={index}
               transform={`translate(${x} ${y})`}
-              dy={1.4}
+              dy={fontSize / 3}
               fill={colors.textMuted}
               fontFamily={TYPOGRAPHY.chart.fontFamily}
-              fontSize={4}
+              fontSize={fontSize}
               textAnchor="middle"
             >
               {label}
