@@ -16,8 +16,10 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
+// Without a fixed height, Yoga grows the segments while it measures, and they fill a parent row.
 const Group = styled.View`
   flex-direction: row;
+  height: ${SIZE.touchTarget}px;
   padding: 0 3px;
 `;
 
@@ -35,7 +37,6 @@ const Track = styled.View`
 const Segment = styled(SpringPressable)`
   flex-grow: 1;
   min-width: ${SIZE.touchTarget}px;
-  min-height: ${SIZE.touchTarget}px;
   padding: 7px 0;
 `;
 

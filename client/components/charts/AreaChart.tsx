@@ -40,8 +40,11 @@ export function AreaChart({
   endLabel,
 }: AreaChartProps): ReactNode {
   const values = points.map(({ y }) => y);
-  const bottom = Math.floor(Math.min(...values) / tickUnit) * tickUnit;
-  const step = Math.max(Math.ceil((Math.max(...values) - bottom) / 2 / tickUnit), 1) * tickUnit;
+  const minValue = Math.min(...values);
+  const maxValue = Math.max(...values);
+  const bottom = Math.floor(minValue / tickUnit) * tickUnit;
+  const unitsPerStep = Math.ceil((maxValue - bottom) / 2 / tickUnit);
+  const step = Math.max(unitsPerStep, 1) * tickUnit;
   const data = points.map(({ x, y }) => ({
     x,
     y: ((y - bottom) / (2 * step)) * (GRID_HEIGHT / HEIGHT),
@@ -64,7 +67,7 @@ export function AreaChart({
                 </ChartLabel>
               </Fragment>
             ))}
-            <View style={PLOT_STYLE}>
+            <View style={[PLOT_STYLE, { height: HEIGHT }]}>
               <CartesianChart
                 {...NO_AXES}
                 data={data}
