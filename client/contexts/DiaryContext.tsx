@@ -25,7 +25,7 @@ function createQueryClient(showToast: ShowToast): QueryClient {
     defaultOptions: {
       // The data is local: it is available offline, and stale only after a write.
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
     },
   });
 }
