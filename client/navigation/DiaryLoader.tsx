@@ -1,4 +1,3 @@
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { ErrorState } from '@/components/EmptyState';
 import { CenteredOverlay } from '@/components/Layout';
@@ -20,9 +19,6 @@ export function DiaryLoader(): ReactNode {
   const { diaryManager } = useDependencies();
   const state = useStore(diaryManager.state);
   useEffect(() => startOpening(diaryManager), [diaryManager]);
-  useEffect(() => {
-    if (state.status !== 'closed') hideSplashScreen();
-  }, [state]);
 
   switch (state.status) {
     case 'closed':
