@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { AccessibilityInfo, type HostInstance } from 'react-native';
 import { App } from './App';
 import { defineImportTask } from './platform/background/importTask';
 import { createDeviceAdapters, createNativeViews } from './platform/deviceAdapters';
@@ -9,7 +10,12 @@ import { DiaryManager } from './services/diary/DiaryManager';
 import { importInBackground } from './services/healthImport/importInBackground';
 
 const diaryManager = new DiaryManager(createDeviceAdapters());
-const nativeViews = createNativeViews();
+const dependencies = {
+  diaryManager,
+  nativeViews: createNativeViews(),
+  moveAccessibilityFocus: (view: HostInstance): void =>
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+};
 
 // The system can start a task without rendering the app, so tasks are defined at module scope.
 defineImportTask(() => importInBackground(diaryManager));
@@ -18,4 +24,4 @@ defineGeofenceTask(async (transition) =>
 );
 
 void preventAutoHideAsync();
-registerRootComponent(() => <App diaryManager={diaryManager} nativeViews={nativeViews} />);
+registerRootComponent(() => <App {...dependencies} />);

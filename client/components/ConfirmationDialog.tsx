@@ -5,6 +5,7 @@ import { RADIUS } from '@/constants/theme';
 import { Button } from './Button';
 import { Column } from './Layout';
 import { ModalLayer } from './ModalLayer';
+import { ModalTitle } from './ModalTitle';
 import { Text } from './Text';
 
 export interface Confirmation {
@@ -45,9 +46,7 @@ export function ConfirmationDialog({
       <Panel>
         <ScrollView bounces={false}>
           <Column $gap={8}>
-            <Text role="heading" variant="heading" align="center">
-              {title}
-            </Text>
+            <ModalTitle title={title} align="center" />
             <Text variant="small" color="textMuted" align="center">
               {message}
             </Text>

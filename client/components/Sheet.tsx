@@ -13,7 +13,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { IconButton } from './Button';
 import { Fill, Row } from './Layout';
 import { ModalLayer } from './ModalLayer';
-import { Text } from './Text';
+import { ModalTitle } from './ModalTitle';
 
 export interface SheetProps {
   title: string;
@@ -81,9 +81,7 @@ function SheetPanel({
           <GestureDetector gesture={dragGesture}>
             <Header collapsable={false} $gap={12}>
               <Fill>
-                <Text role="heading" variant="heading">
-                  {title}
-                </Text>
+                <ModalTitle title={title} />
               </Fill>
               <IconButton icon="x" label="Close" fill="surfaceRaised" onPress={onClose} />
             </Header>

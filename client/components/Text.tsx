@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -7,7 +7,10 @@ import {
 import { useTheme } from 'styled-components/native';
 import { type ColorName, type TextVariant, TYPOGRAPHY } from '@/constants/theme';
 
+export type TextInstance = NativeText;
+
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<TextInstance>;
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];

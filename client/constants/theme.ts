@@ -80,6 +80,7 @@ export const HIGHLIGHT_THEME: Theme = {
     border: '#486352',
     text: '#FFFFFF',
     textMuted: '#BFD0C4',
+    danger: '#FFA199',
   },
 };
 

@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+import type { HostInstance } from 'react-native';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { NativeViews } from '@/platform/types';
 import type { DiaryManager } from '@/services/diary/DiaryManager';
@@ -7,6 +8,8 @@ import type { DiaryManager } from '@/services/diary/DiaryManager';
 export interface Dependencies {
   diaryManager: DiaryManager;
   nativeViews: NativeViews;
+  /** Moves VoiceOver or TalkBack to `view`. A browser has no such API. */
+  moveAccessibilityFocus?: (view: HostInstance) => void;
 }
 
 export const DependenciesContext = createContext<Dependencies | null>(null);

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { ConfirmationProvider } from '@/contexts/ConfirmationContext';
 import { useReloadDuringImport } from '@/hooks/useHealthImport';
@@ -33,7 +34,6 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 // These rise like modals but stay in the stack: a native modal would cover dialogs and toasts.
 const MODAL_OPTIONS = {
-  animation: 'slide_from_bottom',
   animationDuration: 300,
   gestureEnabled: false,
 } as const;
@@ -41,6 +41,8 @@ const MODAL_OPTIONS = {
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
   const isOnboardingComplete = useSetting('isOnboardingComplete');
+  // Unlike the default transition, this slide ignores the system's reduced-motion setting.
+  const modalAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
   useReloadDuringImport();
   const theme = {
     ...DefaultTheme,
@@ -66,7 +68,7 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="FileImport" component={FileImportScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="Privacy" component={PrivacyScreen} />
-              <Stack.Group screenOptions={MODAL_OPTIONS}>
+              <Stack.Group screenOptions={{ ...MODAL_OPTIONS, animation: modalAnimation }}>
                 <Stack.Screen name="RouteMap" component={RouteMapScreen} />
                 <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
                 <Stack.Screen name="WorkoutCorrection" component={WorkoutCorrectionScreen} />

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import styled from 'styled-components/native';
 import { Icon, type IconName } from '@/components/Icon';
 import { SpringPressable } from '@/components/SpringPressable';
@@ -13,6 +14,9 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Venues: 'map-pin',
   Library: 'book-open',
 };
+
+// iOS has no trait for a tab, so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const Container = styled.View<{ $bottomInset: number }>`
   flex-direction: row;
@@ -50,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <TabButton
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             aria-label={route.name}
             onPress={() => selectTab(route)}
