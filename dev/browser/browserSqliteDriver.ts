@@ -13,6 +13,12 @@ import { withCopiedBlobs } from './withCopiedBlobs';
 const URIS_KEY = 'dev.databaseUris';
 /** The header bytes that select WAL mode, which an in-memory database does not support. */
 const FILE_FORMAT_OFFSET = 18;
+// WAL mode needs the exclusive lock here, and each write to the browser's storage is slow.
+const BROWSER_PRAGMAS = `
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA synchronous = OFF;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -100000`;
 
 function getDatabaseName(uri: string): string {
   return uri.split('/').slice(-2).join('-');
@@ -49,8 +55,7 @@ export function createBrowserSqliteDriver(fileSystem: FileSystem): SqliteDriver 
         if (await fileSystem.getFileSize(uri))
           await loadContent(database, await fileSystem.readBytes(uri));
         await fileSystem.writeFile(uri, '');
-        // Without shared memory, WAL mode needs the exclusive lock.
-        await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = NORMAL');
+        await database.execAsync(BROWSER_PRAGMAS);
       } catch (error) {
         await database.closeAsync();
         throw error;
