@@ -56,8 +56,8 @@ export function DashboardScreen(): ReactNode {
               data={visibleCards}
               keyExtractor={({ id }) => id}
               renderItem={renderCard}
-              // The default of 0 would block scrolling.
-              activationDistance={5}
+              // Below the native scroll threshold, the drag gesture would block scrolling.
+              activationDistance={20}
               containerStyle={FILL_STYLE}
               contentContainerStyle={CONTENT_STYLE}
               onDragBegin={() => void impactAsync(ImpactFeedbackStyle.Medium)}

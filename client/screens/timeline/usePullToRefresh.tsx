@@ -19,7 +19,7 @@ export function usePullToRefresh(): ReactElement<RefreshControlProps> {
 
   return (
     <RefreshControl
-      refreshing={isPulled && importState === 'readingWorkouts'}
+      refreshing={isPulled && importState !== 'readingDetails'}
       onRefresh={() => void refreshWorkouts()}
       tintColor={colors.accent}
       colors={[colors.accent]}

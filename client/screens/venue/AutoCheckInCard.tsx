@@ -43,7 +43,7 @@ export function AutoCheckInCard({ venue }: { venue: Venue }): ReactNode {
 
   const toggle = (
     <Switch
-      aria-label="Auto check-in"
+      accessibilityLabel="Auto check-in"
       value={isOn}
       disabled={isBlocked}
       onValueChange={handleToggle}
