@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { MS_PER_SEC } from '@/lib/time';
 import { settingsSchema } from '@/lib/validation/settings';
 import { ACTIVITY_TYPES } from '@/types/activity';
 import type { FakeHealthRecord } from '../standIns/FakeHealthStore';
 import type { Scenario } from './types';
 
-const dateTimeSchema = z.iso.datetime({ offset: true });
+const dateTimeSchema = z.string().datetime({ offset: true });
 const timestampSchema = dateTimeSchema.transform((text) => Date.parse(text));
 const optionalNumberSchema = z.number().nullable().default(null);
 const accessSchema = z.enum(['granted', 'denied']).default('granted');
@@ -38,7 +38,7 @@ const fixtureSchema = z.object({
   currentTime: timestampSchema.optional(),
   healthAccess: accessSchema,
   locationAccess: accessSchema,
-  settings: z.object(settingsSchema.shape).partial().optional(),
+  settings: settingsSchema.partial().optional(),
   workouts: z.array(workoutSchema),
 });
 
@@ -77,7 +77,7 @@ export function parseFixtureWorkout(workout: FixtureWorkout): FakeHealthRecord {
 /** Reads the fixture format of docs/development.md. */
 export function parseFixture(json: unknown): Scenario {
   const result = fixtureSchema.safeParse(json);
-  if (!result.success) throw new Error(`Invalid fixture:\n${z.prettifyError(result.error)}`);
+  if (!result.success) throw new Error(`Invalid fixture:\n${result.error.message}`);
   const { workouts, settings, ...options } = result.data;
   return {
     ...options,

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { STREAK_TARGET_RANGE } from '@/constants/limits';
@@ -25,7 +25,7 @@ export function useTrainingForm(): TrainingForm {
   const streakTarget = useSetting('streakTarget');
   const today = useToday();
   return useForm({
-    resolver: zodResolver(createTrainingFormSchema(getYear(today))),
+    resolver: standardSchemaResolver(createTrainingFormSchema(getYear(today))),
     defaultValues: {
       birthYear: String(birthYear ?? ''),
       maxHrOverride: String(maxHrOverride ?? ''),

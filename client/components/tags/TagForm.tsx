@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ReactNode, useEffect } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { TAG_COLORS } from '@/constants/tagColors';
@@ -24,7 +24,7 @@ export function TagForm({ tag, workoutIds = [], onDirtyChange, onSaved }: TagFor
   const update = useUpdateTag();
   const nextColor = TAG_COLORS[tags.length % TAG_COLORS.length] ?? TAG_COLORS[0];
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createTagFormSchema(tags.filter(({ id }) => id !== tag?.id))),
+    resolver: standardSchemaResolver(createTagFormSchema(tags.filter(({ id }) => id !== tag?.id))),
     defaultValues: { name: tag?.name ?? '', color: tag?.color ?? nextColor.light },
   });
   const { field: colorField } = useController({ control, name: 'color' });

@@ -1,4 +1,4 @@
-import { z } from 'zod/mini';
+import { z } from 'zod/v3';
 import { MAX_VENUE_NAME_LENGTH, VENUE_RADIUS_RANGE_M } from '@/constants/limits';
 import type { Coordinate } from '@/types/recording';
 import type { Region } from '@/types/settings';
@@ -19,7 +19,7 @@ export const coordinateFormSchema = z.object({
   ),
 });
 
-export const venueFormSchema = z.extend(coordinateFormSchema, {
+export const venueFormSchema = coordinateFormSchema.extend({
   name: createNameField(MAX_VENUE_NAME_LENGTH),
   radiusM: createNumberField(createIntegerSchema(VENUE_RADIUS_RANGE_M, 'a radius')),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod/mini';
+import { z } from 'zod/v3';
 import {
   MAX_NOTE_LENGTH,
   MAX_WORKOUT_DISTANCE_M,
@@ -10,18 +10,22 @@ import type { Timestamp } from '@/types/time';
 import type { Corrections, ManualWorkout, WorkoutSummary } from '@/types/workout';
 import { formatForInput, type Locale, parseDecimal } from '../format/numbers';
 import { getDistanceUnit, splitDuration } from '../format/quantities';
+import { MIN_PACE_DISTANCE_M } from '../pace';
 import { toDeviceTimestamp } from '../time';
-import { createDecimalSchema, createIntegerSchema, createOptionalNumberField } from './fields';
+import {
+  createDecimalSchema,
+  createIntegerSchema,
+  createOptionalNumberField,
+  type FormSchema,
+} from './fields';
 
 type Figures = Pick<WorkoutSummary, 'activityType' | 'durationSec' | 'distanceM'>;
 
 export const noteFormSchema = z.object({
-  note: z
-    .string()
-    .check(z.trim(), z.maxLength(MAX_NOTE_LENGTH, 'This note is too long. Shorten it to save.')),
+  note: z.string().trim().max(MAX_NOTE_LENGTH, 'This note is too long. Shorten it to save.'),
 });
 
-function createDurationPartField(max: number): z.ZodMiniType<number | null, string> {
+function createDurationPartField(max: number): FormSchema<number | null, string> {
   return createOptionalNumberField(createIntegerSchema({ min: 0, max }, 'a number'));
 }
 
@@ -46,19 +50,23 @@ function convertFigures(values: z.output<typeof figureFields>, locale: Locale): 
   };
 }
 
-const FIGURE_CHECKS = [
-  z.refine<Figures>(
-    ({ durationSec }) => durationSec > 0 && durationSec <= MAX_WORKOUT_DURATION_SEC,
-    {
-      path: ['minutes'],
-      error: 'Enter how long it lasted.',
-    },
-  ),
-  z.refine<Figures>(({ distanceM }) => (distanceM ?? 0) <= MAX_WORKOUT_DISTANCE_M, {
-    path: ['distance'],
-    error: 'That’s too far for one workout.',
-  }),
-];
+function checkFigures(
+  { activityType, durationSec, distanceM }: Figures,
+  context: z.RefinementCtx,
+): void {
+  function addError(fieldName: keyof FigureFormValues, message: string): void {
+    context.addIssue({ code: 'custom', path: [fieldName], message });
+  }
+
+  if (durationSec <= 0 || durationSec > MAX_WORKOUT_DURATION_SEC)
+    addError('minutes', 'Enter how long it lasted.');
+  if (distanceM === null) return;
+  if (distanceM > MAX_WORKOUT_DISTANCE_M) addError('distance', 'That’s too far for one workout.');
+  // "1,500" reads as 1.5, because a comma is a decimal mark.
+  if (activityType === 'swimming' && distanceM < MIN_PACE_DISTANCE_M) {
+    addError('distance', 'Enter it without a comma or point, such as 1500.');
+  }
+}
 
 export function toFigureFormValues(
   { activityType, durationSec, distanceM }: Figures,
@@ -89,7 +97,7 @@ export function convertDistanceText(
   return ratio === 1 || Number.isNaN(converted) ? distance : formatForInput(converted, locale, 3);
 }
 
-const manualWorkoutFields = z.extend(figureFields, {
+const manualWorkoutFields = figureFields.extend({
   ...noteFormSchema.shape,
   date: z.string(),
   time: z.string(),
@@ -103,21 +111,21 @@ export type ManualWorkoutFormValues = z.input<typeof manualWorkoutFields>;
 export function createManualWorkoutFormSchema(
   locale: Locale,
   getCurrentTime: () => Timestamp,
-): z.ZodMiniType<ManualWorkout, ManualWorkoutFormValues> {
+): FormSchema<ManualWorkout, ManualWorkoutFormValues> {
   const convertValues = (values: z.output<typeof manualWorkoutFields>): ManualWorkout => ({
     ...convertFigures(values, locale),
     start: toDeviceTimestamp(values.date, values.time),
     energyKcal: values.energyKcal,
     note: values.note,
   });
-  return z.pipe(manualWorkoutFields, z.transform(convertValues)).check(
-    ...FIGURE_CHECKS,
-    z.refine(({ start }) => start > 0, { path: ['date'], error: 'Choose a date after 1970.' }),
-    z.refine(({ start }) => start <= getCurrentTime(), {
+  return manualWorkoutFields
+    .transform(convertValues)
+    .superRefine(checkFigures)
+    .refine(({ start }) => start > 0, { path: ['date'], message: 'Choose a date after 1970.' })
+    .refine(({ start }) => start <= getCurrentTime(), {
       path: ['date'],
-      error: 'The start can’t be in the future.',
-    }),
-  );
+      message: 'The start can’t be in the future.',
+    });
 }
 
 /**
@@ -127,7 +135,7 @@ export function createManualWorkoutFormSchema(
 export function createCorrectionFormSchema(
   { recorded, current }: Record<'recorded' | 'current', Figures>,
   locale: Locale,
-): z.ZodMiniType<Corrections, FigureFormValues> {
+): FormSchema<Corrections, FigureFormValues> {
   const formatDistanceText = (distanceM: number | null): string =>
     toFigureFormValues({ ...current, distanceM }, locale).distance;
 
@@ -147,11 +155,8 @@ export function createCorrectionFormSchema(
     };
   }
 
-  const figuresSchema = z
-    .pipe(
-      figureFields,
-      z.transform((values) => convertFigures(values, locale)),
-    )
-    .check(...FIGURE_CHECKS);
-  return z.pipe(figuresSchema, z.transform(convertToCorrections));
+  return figureFields
+    .transform((values) => convertFigures(values, locale))
+    .superRefine(checkFigures)
+    .transform(convertToCorrections);
 }

@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 
 /** Returns null for a missing, corrupt or foreign anchor, so that the caller starts a full read. */
 export function parseAnchor<Cursor>(anchor: string | null, schema: ZodType<Cursor>): Cursor | null {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -34,7 +34,7 @@ export function VenueForm({
   const navigation = useAppNavigation();
   const locale = useLocale();
   const form = useForm({
-    resolver: zodResolver(venueFormSchema),
+    resolver: standardSchemaResolver(venueFormSchema),
     defaultValues: {
       name: venue?.name ?? '',
       radiusM: String(venue?.radiusM ?? DEFAULT_VENUE_RADIUS_M),

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { FormProvider, useController, useForm, useFormState } from 'react-hook-form';
 import { DateTimeTiles } from '@/components/forms/DateTimeTiles';
@@ -30,7 +30,7 @@ export function ManualWorkoutScreen({
   const start = route.params?.start ?? currentTime - MS_PER_HOUR;
   const activityType = route.params?.activityType ?? 'running';
   const form = useForm({
-    resolver: zodResolver(createManualWorkoutFormSchema(locale, getCurrentTime)),
+    resolver: standardSchemaResolver(createManualWorkoutFormSchema(locale, getCurrentTime)),
     defaultValues: {
       ...toFigureFormValues({ activityType, durationSec: 0, distanceM: null }, locale),
       date: toDeviceDate(start),

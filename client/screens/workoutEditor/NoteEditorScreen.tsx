@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -11,7 +11,7 @@ export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactNod
   const { workoutId, note } = route.params;
   const { control, handleSubmit } = useForm({
     mode: 'onChange',
-    resolver: zodResolver(noteFormSchema),
+    resolver: standardSchemaResolver(noteFormSchema),
     defaultValues: { note },
   });
   const { isDirty } = useFormState({ control });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { FormScreen, PendingFormScreen } from '@/components/forms/FormScreen';
@@ -23,7 +23,9 @@ function CorrectionForm({ workout, recordings }: WorkoutDetail): ReactNode {
   const correction = useCorrectWorkout(workout.id);
   const recorded = resolveWorkoutSummary(recordings, NO_CORRECTIONS);
   const form = useForm({
-    resolver: zodResolver(createCorrectionFormSchema({ recorded, current: workout }, locale)),
+    resolver: standardSchemaResolver(
+      createCorrectionFormSchema({ recorded, current: workout }, locale),
+    ),
     defaultValues: toFigureFormValues(workout, locale),
   });
   const { isDirty } = useFormState({ control: form.control });

@@ -1,4 +1,4 @@
-import { z } from 'zod/mini';
+import { z } from 'zod/v3';
 import { SCHEMA_VERSION } from '@/db/database';
 import type { Timestamp } from '@/types/time';
 
@@ -10,9 +10,9 @@ export const FORMAT_VERSION = 1;
 /** Every format version keeps these fields, so that an older app can tell that it is too old. */
 export const manifestSchema = z.object({
   format: z.literal(FORMAT_NAME),
-  formatVersion: z.int(),
-  schemaVersion: z.int(),
-  createdAt: z.iso.datetime(),
+  formatVersion: z.number().int(),
+  schemaVersion: z.number().int(),
+  createdAt: z.string().datetime(),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;

@@ -1,13 +1,13 @@
-import { z } from 'zod/mini';
+import { z } from 'zod/v3';
 import type { Adapters } from '@/platform/types';
 import { listDiaryIds } from './diaryFiles';
 
 const POINTER_KEY = 'diaryPointer';
 
 const pointerSchema = z.object({
-  activeId: z.int(),
+  activeId: z.number().int(),
   /** The diary that a restore replaced, kept for undo. */
-  previousId: z.nullable(z.int()),
+  previousId: z.nullable(z.number().int()),
   /** True until the active diary's settings file has been copied to the settings store. */
   hasPendingSettings: z.boolean(),
 });

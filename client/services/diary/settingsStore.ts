@@ -1,6 +1,10 @@
 import { createStore, type ReadonlyStore } from '@/lib/store';
 import { createTaskQueue } from '@/lib/taskQueue';
-import { createDefaultSettings, settingsSchema } from '@/lib/validation/settings';
+import {
+  createDefaultSettings,
+  parseStoredSettings,
+  settingsSchema,
+} from '@/lib/validation/settings';
 import type { Adapters } from '@/platform/types';
 import type { Settings } from '@/types/settings';
 
@@ -20,9 +24,7 @@ export function saveSettings({ keyValueStore }: Adapters, settings: Settings): P
 export async function openSettingsStore(adapters: Adapters): Promise<SettingsStore> {
   const json = await adapters.keyValueStore.getItem(SETTINGS_KEY);
   const { getState, setState, subscribe } = createStore<Settings>(
-    json === null
-      ? createDefaultSettings(adapters.region.defaultUnits)
-      : settingsSchema.parse(JSON.parse(json)),
+    parseStoredSettings(json ?? '{}', createDefaultSettings(adapters.region.defaultUnits)),
   );
   const enqueueTask = createTaskQueue();
   let isClosed = false;

@@ -37,6 +37,11 @@ function checkSources(sources: string[], platform: Platform): void {
     [],
     `Development files in the ${platform} bundle`,
   );
+  assertSameMembers(
+    sources.filter((source) => /\/locales?\/(?!en\b)/.test(source)),
+    [],
+    `Unused locales in the ${platform} bundle`,
+  );
   // This module creates HealthKit's native objects on import, which throws on Android.
   assert.equal(
     sources.some((source) => /react-native-healthkit\/.*\/modules\.[jt]s$/.test(source)),

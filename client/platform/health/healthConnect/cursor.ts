@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 import { getChanges } from 'react-native-health-connect';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Timestamp } from '@/types/time';
 import type { HealthWorkout, WorkoutPage } from '../types';
 

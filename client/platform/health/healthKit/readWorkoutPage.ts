@@ -3,7 +3,7 @@ import {
   queryWorkoutSamplesWithAnchor,
 } from '@kingstinct/react-native-healthkit';
 import { nanoid } from 'nanoid/non-secure';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { parseAnchor } from '../parseAnchor';
 import type { WorkoutPage } from '../types';
 import { READ_TYPES } from './access';
