@@ -13,6 +13,12 @@ export const VENUE_RADIUS_RANGE_M = { min: 50, max: 500 } as const;
 export const DEFAULT_VENUE_RADIUS_M = 100;
 
 // A source's value above these limits is a recording fault.
-export const MAX_WORKOUT_DURATION_SEC = 14 * 24 * 3600;
+export const MAX_WORKOUT_START = Date.UTC(2100, 0);
+export const MAX_WORKOUT_DAYS = 14;
+export const MAX_WORKOUT_DURATION_SEC = MAX_WORKOUT_DAYS * 24 * 3600;
 export const MAX_WORKOUT_DISTANCE_M = 5_000_000;
 export const MAX_WORKOUT_ENERGY_KCAL = 100_000;
+export const MAX_UTC_OFFSET_SEC = 14 * 3600;
+export const MAX_ALTITUDE_M = 12_000;
+/** Sensors report 0 and 255 for a missing reading. */
+export const MAX_BPM = 254;

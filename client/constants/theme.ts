@@ -4,7 +4,7 @@ export interface ThemeColors {
   background: string;
   surface: string;
   surfaceRaised: string;
-  /** The ground of a sheet or a dialog. */
+  /** The background of a sheet or a dialog. */
   sheet: string;
   input: string;
   border: string;

@@ -14,19 +14,6 @@ export function calculateDistanceM(from: Coordinate, to: Coordinate): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine > 1 ? 1 : haversine));
 }
 
-/** Sums the distance within segments, so movement during a pause adds nothing. */
-export function calculateRouteDistanceM(points: readonly RoutePoint[]): number {
-  let distanceM = 0;
-  let previous: RoutePoint | undefined;
-  for (const point of points) {
-    if (previous?.segmentIndex === point.segmentIndex) {
-      distanceM += calculateDistanceM(previous, point);
-    }
-    previous = point;
-  }
-  return distanceM;
-}
-
 /** Maps any longitude, or difference of longitudes, into -180 to 180. */
 export function wrapLongitude(lon: number): number {
   return lon - 360 * Math.round(lon / 360);

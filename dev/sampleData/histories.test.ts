@@ -1,10 +1,8 @@
-import { calculateDistanceM, calculateRouteDistanceM } from '@/lib/geo';
-import {
-  createDemoHistory,
-  createLargeHistory,
-  createSampleWorkout,
-  SAMPLE_LOCATIONS,
-} from './histories';
+import { calculateDistanceM } from '@/lib/geo';
+import { calculateRouteDistanceM } from '@/lib/route/track';
+import { createDemoHistory, createLargeHistory } from './histories';
+import { SAMPLE_LOCATIONS } from './locations';
+import { createSampleWorkout } from './workouts';
 
 const currentTime = new Date(2026, 9, 8, 12).getTime();
 const YEAR_MS = 365.25 * 86_400_000;
@@ -60,7 +58,9 @@ describe('createSampleWorkout', () => {
     (kind) => {
       const { workout, getRoute } = createSampleWorkout({ kind, start: currentTime, seed: 4 });
 
-      expect(calculateRouteDistanceM(getRoute()) / workout.distanceM).toBeCloseTo(1, 2);
+      expect(
+        calculateRouteDistanceM(getRoute(), workout.activityType) / workout.distanceM,
+      ).toBeCloseTo(1, 2);
     },
   );
 

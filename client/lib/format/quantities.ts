@@ -111,7 +111,7 @@ export function formatPace(
   return { value: formatDuration(secPerUnit), unit: `/${units}` };
 }
 
-/** A climb, an altitude or a radius, in metres or feet. */
+/** A climb or an altitude, in metres or feet. */
 export function formatShortLength(lengthM: number, locale: Locale): Quantity {
   const { unit, lengthM: unitLengthM } = SHORT_LENGTH_UNITS[locale.units];
   return { value: formatNumber(lengthM / unitLengthM, locale), unit };

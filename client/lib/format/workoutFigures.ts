@@ -17,6 +17,8 @@ import {
 
 export interface LabelledQuantity extends Quantity {
   label: string;
+  /** Replaces `label` on a narrow screen. */
+  shortLabel?: string;
 }
 
 type Figures = Pick<
@@ -34,8 +36,8 @@ export function formatWorkoutFigures(workout: Figures, locale: Locale): Labelled
     { label: 'Duration', value: formatDuration(durationSec) },
     paceSecPerM !== null && { label: paceLabel, ...formatPace(paceSecPerM, activityType, locale) },
     energyKcal !== null && { label: 'Energy', ...formatEnergy(energyKcal, locale) },
-    avgHr !== null && { label: 'Avg heart rate', ...formatHeartRate(avgHr) },
-    maxHr !== null && { label: 'Max heart rate', ...formatHeartRate(maxHr) },
+    avgHr !== null && { label: 'Avg heart rate', shortLabel: 'Avg HR', ...formatHeartRate(avgHr) },
+    maxHr !== null && { label: 'Max heart rate', shortLabel: 'Max HR', ...formatHeartRate(maxHr) },
   ].filter((figure) => figure !== false);
 }
 

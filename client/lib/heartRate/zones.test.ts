@@ -79,7 +79,7 @@ describe('calculatePercentages', () => {
     fc.assert(property, { seed: 1, numRuns: 500 });
   });
 
-  it('gives nothing to an empty zone', () => {
+  it('returns 0% for a zone with no time', () => {
     expect(calculatePercentages([0, 1, 1, 1])).toEqual([0, 34, 33, 33]);
   });
 });

@@ -6,9 +6,6 @@ export const MAX_FILE_BYTES = 200 * BYTES_PER_MB;
 /** Applies to the content of one gzip file or zip entry. */
 export const MAX_DECOMPRESSED_BYTES = MAX_FILE_BYTES;
 
-/** From the start of one workout to its end, pauses included. */
-export const MAX_RECORDING_DAYS = 14;
-
 /** Points in one file, with or without a position. 48 hours at one a second are 172,800. */
 export const MAX_POINT_COUNT = 500_000;
 

@@ -1,11 +1,9 @@
+import { MAX_ALTITUDE_M, MAX_BPM } from '@/constants/limits';
 import { MS_PER_DAY, MS_PER_HOUR } from '@/lib/time';
 import type { Coordinate, HrSample, RoutePoint } from '@/types/recording';
-import { sliceByTime, sortByTime } from './timeSeries';
+import { sliceByTime, sortByTime } from '../timeSeries';
 import type { RawPoint, TimedPoint } from './types';
 
-/** 255 is the marker for a missing value. */
-export const MAX_BPM = 254;
-const MAX_ALTITUDE_M = 12_000;
 const MAX_NEIGHBOUR_GAP_MS = 12 * MS_PER_HOUR;
 const CLOCK_ERROR_THRESHOLD_MS = 180 * MS_PER_DAY;
 

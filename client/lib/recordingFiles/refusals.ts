@@ -1,3 +1,4 @@
+import { MAX_WORKOUT_DAYS } from '@/constants/limits';
 import {
   BYTES_PER_MB,
   MAX_ARCHIVE_BYTES,
@@ -5,7 +6,6 @@ import {
   MAX_DECOMPRESSED_BYTES,
   MAX_FILE_BYTES,
   MAX_POINT_COUNT,
-  MAX_RECORDING_DAYS,
 } from './limits';
 
 /** The sentences that the athlete reads beside a refused file. */
@@ -27,7 +27,7 @@ export const REFUSAL_REASONS = {
   futureStart: 'This recording starts in the future. The device’s clock may have been wrong.',
   fileTooLarge: `This file is larger than ${MAX_FILE_BYTES / BYTES_PER_MB} MB.`,
   contentTooLarge: `This file unpacks to more than ${MAX_DECOMPRESSED_BYTES / BYTES_PER_MB} MB.`,
-  tooLong: `This recording spans more than ${MAX_RECORDING_DAYS} days.`,
+  tooLong: `This recording spans more than ${MAX_WORKOUT_DAYS} days.`,
   tooManyPoints: `This file has more than ${MAX_POINT_COUNT.toLocaleString('en-US')} points.`,
   emptyArchive: 'This zip holds no GPX, TCX or FIT files.',
   damagedArchive: 'This zip is damaged or cut short.',

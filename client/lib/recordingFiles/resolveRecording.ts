@@ -1,26 +1,27 @@
-import { calculateRouteDistanceM } from '@/lib/geo';
+import {
+  MAX_BPM,
+  MAX_WORKOUT_DISTANCE_M,
+  MAX_WORKOUT_DURATION_SEC,
+  MAX_WORKOUT_ENERGY_KCAL,
+  MAX_WORKOUT_START,
+} from '@/constants/limits';
 import { MS_PER_DAY } from '@/lib/time';
 import type { FileRecording, HrSample } from '@/types/recording';
 import type { Timestamp } from '@/types/time';
-import { MAX_RECORDING_DAYS } from './limits';
+import { calculateRouteDistanceM } from '../route/track';
+import { sliceByTime } from '../timeSeries';
 import {
   calculateActiveSec,
   extractHeartRateSamples,
   extractRoute,
   hasCorruptPosition,
-  MAX_BPM,
   selectTimedPoints,
 } from './points';
 import type { RefusalCode } from './refusals';
-import { sliceByTime } from './timeSeries';
 import type { DeviceSummary, RawPoint, RawRecording, TimedPoint } from './types';
 
-const MAX_RECORDING_SEC = MAX_RECORDING_DAYS * 86_400;
 /** An unset clock reads as 1970, 1980 or, in FIT, 1989 to mid-1998. */
 const MIN_START = Date.UTC(1999, 0, 1);
-const MAX_START = Date.UTC(2100, 0, 1);
-const MAX_DISTANCE_M = 20_000_000;
-const MAX_ENERGY_KCAL = 200_000;
 
 export type Resolution =
   | { status: 'complete' | 'recovered'; recording: FileRecording }
@@ -67,22 +68,23 @@ export function resolveRecording(raw: RawRecording): Resolution {
     return { status: 'refused', code: diagnoseUntimedPoints(raw.points) };
   }
 
-  const elapsedSec = roundTotal(summary.elapsedSec, MAX_RECORDING_SEC);
-  const deviceDurationSec = roundTotal(summary.durationSec, MAX_RECORDING_SEC);
+  const elapsedSec = roundTotal(summary.elapsedSec, MAX_WORKOUT_DURATION_SEC);
+  const deviceDurationSec = roundTotal(summary.durationSec, MAX_WORKOUT_DURATION_SEC);
   const durationSec =
     deviceDurationSec ?? roundTotal(calculateActiveSec(points), Infinity) ?? elapsedSec;
   if (durationSec === null) return { status: 'refused', code: 'noWorkout' };
 
   const start = resolveStart(summary, points) ?? NaN;
-  if (!(start >= MIN_START && start < MAX_START)) return { status: 'refused', code: 'invalidDate' };
+  if (!(start >= MIN_START && start < MAX_WORKOUT_START))
+    return { status: 'refused', code: 'invalidDate' };
   const end = Math.max(
     start + Math.max(durationSec, elapsedSec ?? 0) * 1000,
     points.at(-1)?.time ?? start,
   );
-  if (end - start > MAX_RECORDING_SEC * 1000) return { status: 'refused', code: 'tooLong' };
+  if (end - start > MAX_WORKOUT_DURATION_SEC * 1000) return { status: 'refused', code: 'tooLong' };
 
   const route = extractRoute(points);
-  const deviceDistanceM = roundTotal(summary.distanceM, MAX_DISTANCE_M, 2);
+  const deviceDistanceM = roundTotal(summary.distanceM, MAX_WORKOUT_DISTANCE_M, 2);
   const cumulativeDistanceM = points.findLast((point) => point.distanceM)?.distanceM;
   const hasLostData = points.length < raw.points.length || points.some(hasCorruptPosition);
   return {
@@ -96,9 +98,9 @@ export function resolveRecording(raw: RawRecording): Resolution {
       durationSec,
       distanceM:
         deviceDistanceM ??
-        roundTotal(cumulativeDistanceM, MAX_DISTANCE_M, 2) ??
-        roundTotal(calculateRouteDistanceM(route), MAX_DISTANCE_M, 1),
-      energyKcal: roundTotal(summary.energyKcal, MAX_ENERGY_KCAL),
+        roundTotal(cumulativeDistanceM, MAX_WORKOUT_DISTANCE_M, 2) ??
+        roundTotal(calculateRouteDistanceM(route, activityType), MAX_WORKOUT_DISTANCE_M, 1),
+      energyKcal: roundTotal(summary.energyKcal, MAX_WORKOUT_ENERGY_KCAL),
       hasDeviceTotals: deviceDurationSec !== null || deviceDistanceM !== null,
       route,
       ...resolveHeartRate(raw, extractHeartRateSamples(points), { start, end }),

@@ -48,9 +48,9 @@ function findByIdentifier<Key extends RecordingKey>(
 
 /** Matching times count only when the stored id may be gone: two live ids stay two recordings. */
 function isRewrite(incoming: ReportedRecording, stored: Recording): boolean {
-  const mayBeGone = stored.isRemoved || stored.healthReadId !== incoming.healthReadId;
+  const isStoredIdUnconfirmed = stored.isRemoved || stored.healthReadId !== incoming.healthReadId;
   return (
-    mayBeGone &&
+    isStoredIdUnconfirmed &&
     stored.sourceId === incoming.sourceId &&
     (stored.start === incoming.start || hasMatchingTypeAndTime(stored, incoming))
   );

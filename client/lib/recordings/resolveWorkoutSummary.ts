@@ -1,7 +1,7 @@
 import type { RecordingTotals } from '@/types/recording';
 import type { Corrections, Recording, WorkoutSummary } from '@/types/workout';
 import { calculateAverageBpm, getMaxBpm } from '../heartRate/histogram';
-import { getWeekStart, toLocalDate } from '../time';
+import { getWeekStart, MS_PER_SEC, toLocalDate } from '../time';
 
 export const NO_CORRECTIONS: Corrections = {
   correctedActivityType: null,
@@ -27,7 +27,7 @@ export function mergeTotals(sources: readonly RecordingTotals[]): RecordingTotal
 }
 
 /** Live recordings first; then device totals, a route, and the first imported. */
-function compareAuthority(a: Recording, b: Recording): number {
+function comparePriority(a: Recording, b: Recording): number {
   return (
     Number(a.isRemoved) - Number(b.isRemoved) ||
     Number(b.hasDeviceTotals) - Number(a.hasDeviceTotals) ||
@@ -50,7 +50,7 @@ export function resolveWorkoutSummary(
   recordings: readonly Recording[],
   corrections: Corrections,
 ): WorkoutSummary {
-  const ranked = [...recordings].sort(compareAuthority);
+  const ranked = [...recordings].sort(comparePriority);
   const [primary] = ranked;
   if (!primary) throw new RangeError('recordings must not be empty');
 
@@ -62,15 +62,17 @@ export function resolveWorkoutSummary(
   const firstImported = ranked.reduce((first, other) => (other.id < first.id ? other : first));
   const { utcOffsetSec } = ranked.find(({ hasSourceOffset }) => hasSourceOffset) ?? firstImported;
   const localDate = toLocalDate(primary.start, utcOffsetSec);
+  const durationSec = corrections.correctedDurationSec ?? primary.durationSec;
 
   return {
     activityType: corrections.correctedActivityType ?? recordedType ?? 'other',
     start: primary.start,
-    end: primary.end,
+    // A manual entry has no measured end, so its end follows a corrected duration.
+    end: primary.origin === 'manual' ? primary.start + durationSec * MS_PER_SEC : primary.end,
     utcOffsetSec,
     localDate,
     weekStart: getWeekStart(localDate),
-    durationSec: corrections.correctedDurationSec ?? primary.durationSec,
+    durationSec,
     distanceM:
       corrections.correctedDistanceM === 0
         ? null

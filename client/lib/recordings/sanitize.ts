@@ -1,37 +1,36 @@
 import {
+  MAX_ALTITUDE_M,
+  MAX_BPM,
+  MAX_UTC_OFFSET_SEC,
   MAX_WORKOUT_DISTANCE_M,
   MAX_WORKOUT_DURATION_SEC,
   MAX_WORKOUT_ENERGY_KCAL,
+  MAX_WORKOUT_START,
 } from '@/constants/limits';
 import { ACTIVITY_TYPES } from '@/types/activity';
 import type { HrSample, Measurements, RecordingTotals, RoutePoint } from '@/types/recording';
 import { MS_PER_DAY, MS_PER_SEC } from '../time';
+import { sortByTime } from '../timeSeries';
 
 type Interval = Pick<Measurements, 'start' | 'end'>;
 
-const LATEST_START = Date.UTC(2100, 0);
-const MAX_UTC_OFFSET_SEC = 18 * 3600;
-const MAX_ALTITUDE_M = 20_000;
-// Sensors report 0 and 255 for "no reading".
-const MAX_BPM = 254;
-
 /** Returns null for a value outside the range, NaN included. */
-function keepInRange(value: number | null, min: number, max: number): number | null {
+function sanitizeNumber(value: number | null, min: number, max: number): number | null {
   return value !== null && value >= min && value <= max ? value : null;
 }
 
 function sanitizeBpm(bpm: number | null): number | null {
-  return bpm === null ? null : keepInRange(Math.round(bpm), 1, MAX_BPM);
+  return bpm === null ? null : sanitizeNumber(Math.round(bpm), 1, MAX_BPM);
 }
 
 export function sanitizeDistanceM(distanceM: number | null): number | null {
-  return keepInRange(distanceM, 1, MAX_WORKOUT_DISTANCE_M);
+  return sanitizeNumber(distanceM, 1, MAX_WORKOUT_DISTANCE_M);
 }
 
 export function sanitizeTotals(totals: RecordingTotals): RecordingTotals {
   return {
     distanceM: sanitizeDistanceM(totals.distanceM),
-    energyKcal: keepInRange(totals.energyKcal, 0.5, MAX_WORKOUT_ENERGY_KCAL),
+    energyKcal: sanitizeNumber(totals.energyKcal, 0.5, MAX_WORKOUT_ENERGY_KCAL),
     avgHr: sanitizeBpm(totals.avgHr),
     maxHr: sanitizeBpm(totals.maxHr),
   };
@@ -39,13 +38,13 @@ export function sanitizeTotals(totals: RecordingTotals): RecordingTotals {
 
 /** Repairs or drops each impossible value. Returns null when `start` is unusable. */
 export function sanitizeMeasurements(measurements: Measurements): Measurements | null {
-  const start = keepInRange(Math.round(measurements.start), 1, LATEST_START);
+  const start = sanitizeNumber(Math.round(measurements.start), 1, MAX_WORKOUT_START);
   if (start === null) return null;
 
-  const keepDuration = (sec: number): number | null =>
-    keepInRange(sec, 0, MAX_WORKOUT_DURATION_SEC);
-  const elapsedSec = keepDuration((measurements.end - start) / MS_PER_SEC);
-  const durationSec = keepDuration(measurements.durationSec) ?? elapsedSec ?? 0;
+  const sanitizeDurationSec = (sec: number): number | null =>
+    sanitizeNumber(sec, 0, MAX_WORKOUT_DURATION_SEC);
+  const elapsedSec = sanitizeDurationSec((measurements.end - start) / MS_PER_SEC);
+  const durationSec = sanitizeDurationSec(measurements.durationSec) ?? elapsedSec ?? 0;
   const { activityType, utcOffsetSec } = measurements;
   return {
     ...sanitizeTotals(measurements),
@@ -53,14 +52,8 @@ export function sanitizeMeasurements(measurements: Measurements): Measurements |
     start,
     end: start + Math.round((elapsedSec ?? durationSec) * MS_PER_SEC),
     durationSec: Math.round(durationSec),
-    utcOffsetSec: keepInRange(utcOffsetSec, -MAX_UTC_OFFSET_SEC, MAX_UTC_OFFSET_SEC),
+    utcOffsetSec: sanitizeNumber(utcOffsetSec, -MAX_UTC_OFFSET_SEC, MAX_UTC_OFFSET_SEC),
   };
-}
-
-function sortByTime<Item extends { time: number }>(items: Item[]): Item[] {
-  // Sorting costs far more than this check on Hermes, and sources are nearly always in order.
-  const isSorted = items.every((item, index) => item.time <= (items[index + 1]?.time ?? Infinity));
-  return isSorted ? items : items.sort((a, b) => a.time - b.time);
 }
 
 /** Keeps every point that has a real position and a time within a day of the workout. */
@@ -73,9 +66,9 @@ export function sanitizeRoute(
   const route: RoutePoint[] = [];
   for (const point of points) {
     const { lat, lon, altM, time } = point;
-    const isOnEarth = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
+    const isCoordinateValid = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
     const hasFix = lat !== 0 || lon !== 0;
-    if (!(isOnEarth && hasFix && time >= earliest && time <= latest)) continue;
+    if (!(isCoordinateValid && hasFix && time >= earliest && time <= latest)) continue;
     const isAltitudeValid = altM === null || (altM >= -MAX_ALTITUDE_M && altM <= MAX_ALTITUDE_M);
     route.push(isAltitudeValid ? point : { ...point, altM: null });
   }

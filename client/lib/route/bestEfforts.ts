@@ -42,12 +42,12 @@ export function findBestEfforts(track: readonly TrackPoint[]): BestEffort[] {
   const trackDistanceM = track.at(-1)?.distanceM ?? 0;
   return RECORD_DISTANCES.filter(({ distanceM }) => distanceM <= trackDistanceM)
     .map(({ distanceM }) => ({ distanceM, durationSec: findFastestDurationSec(track, distanceM) }))
-    .filter(isHumanlyPossible);
+    .filter(isWithinSpeedLimit);
 }
 
 // Above the 1,000 m world record of 7.6 m/s: a ride saved as a run, or a route with one timestamp.
 const MAX_SUSTAINED_SPEED_M_PER_SEC = 8;
 
-function isHumanlyPossible({ distanceM, durationSec }: BestEffort): boolean {
+function isWithinSpeedLimit({ distanceM, durationSec }: BestEffort): boolean {
   return distanceM <= durationSec * MAX_SUSTAINED_SPEED_M_PER_SEC;
 }

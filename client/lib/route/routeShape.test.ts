@@ -1,11 +1,11 @@
 import { UK_LOCALE, US_LOCALE } from '@dev/testing/locales';
-import { createSteadyRoute } from '@dev/testing/routes';
-
-import { calculateRouteDistanceM, wrapLongitude } from '../geo';
+import { createSteadyRoute, ROUTE_START } from '@dev/testing/routes';
+import { wrapLongitude } from '../geo';
 import { createProjection } from './projection';
 import { createRouteShape } from './routeShape';
 import { createScaleBar } from './scaleBar';
 import { createRouteThumbnail } from './svgPath';
+import { calculateRouteDistanceM } from './track';
 
 describe('a route of 15,000 points', () => {
   const route = createSteadyRoute(15_000, (index) => ({ segmentIndex: index < 7500 ? 0 : 1 }));
@@ -27,12 +27,13 @@ describe('a route of 15,000 points', () => {
 describe('a route east across the antimeridian', () => {
   const route = createSteadyRoute(21).map((point, index) => ({
     ...point,
+    time: ROUTE_START + index * 30_000,
     lat: 0.001,
     lon: wrapLongitude(179.99 + index / 1000),
   }));
 
   it('is measured across the meridian', () => {
-    expect(calculateRouteDistanceM(route)).toBeCloseTo(2224, 0);
+    expect(calculateRouteDistanceM(route, 'running')).toBeCloseTo(2224, 0);
   });
 
   it('has narrow bounds centred on the meridian', () => {

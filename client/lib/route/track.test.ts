@@ -1,10 +1,8 @@
 import { createRoute, createSteadyRoute, ROUTE_START } from '@dev/testing/routes';
-
-import { calculateRouteDistanceM } from '../geo';
 import { findBestEfforts } from './bestEfforts';
 import { calculateElevation } from './elevation';
 import { calculateSplits } from './splits';
-import { buildTrack } from './track';
+import { buildTrack, calculateRouteDistanceM } from './track';
 
 function buildRunTrack(pointCount, getChanges) {
   return buildTrack(createSteadyRoute(pointCount, getChanges), 'running');
@@ -19,7 +17,7 @@ describe('a transfer of 6.9 km during a pause', () => {
   ]);
 
   it('adds nothing to the route distance', () => {
-    expect(calculateRouteDistanceM(route)).toBeCloseTo(200);
+    expect(calculateRouteDistanceM(route, 'running')).toBeCloseTo(200);
   });
 
   it('adds no distance or time to the track', () => {
@@ -128,4 +126,14 @@ describe('findBestEfforts', () => {
   it('finds none in a ride that was saved as a run', () => {
     expect(findBestEfforts(buildRunTrack(300, (index) => ({ distanceM: index * 10 })))).toEqual([]);
   });
+});
+
+it('adds no distance to a route for a GPS jump of 20 km', () => {
+  const route = createSteadyRoute(1000);
+  const jumpingRoute = route.with(500, { ...route[500], lat: route[500].lat + 0.18 });
+
+  const ratio =
+    calculateRouteDistanceM(jumpingRoute, 'running') / calculateRouteDistanceM(route, 'running');
+
+  expect(ratio).toBeCloseTo(1);
 });

@@ -46,6 +46,14 @@ export function buildTrack(route: readonly RoutePoint[], activityType: ActivityT
   return track;
 }
 
+/** Neither movement during a pause nor a GPS jump adds to it. */
+export function calculateRouteDistanceM(
+  route: readonly RoutePoint[],
+  activityType: ActivityType,
+): number {
+  return buildTrack(route, activityType).at(-1)?.distanceM ?? 0;
+}
+
 /** Returns the active time at `distanceM`, which lies between two consecutive points. */
 export function interpolateActiveSec(from: TrackPoint, to: TrackPoint, distanceM: number): number {
   const fraction = (distanceM - from.distanceM) / (to.distanceM - from.distanceM);

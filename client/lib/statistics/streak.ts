@@ -55,7 +55,7 @@ export function findStreakRuns(weekCounts: WeekCounts, streakTarget: number): St
 export function calculateWeeklyStreak(weekCounts: WeekCounts, options: StreakOptions): Streak {
   const { streakTarget, currentWeek } = options;
   const runs = findStreakRuns(weekCounts, streakTarget);
-  // The current week cannot break a streak, so a run that reaches last week is still alive.
+  // The current week cannot break a streak, so a run that reaches last week is the current one.
   const lastWeek = addDays(currentWeek, -7);
   const currentRun = runs.findLast((run) => run.includes(currentWeek) || run.includes(lastWeek));
   return {

@@ -1,7 +1,6 @@
 import { listFieldErrors } from '@dev/testing/fieldErrors';
 import { GERMAN_LOCALE, UK_LOCALE, US_LOCALE } from '@dev/testing/locales';
 import { setDeviceTimeZone } from '@dev/testing/timeZones';
-
 import { NO_CORRECTIONS } from '../recordings/resolveWorkoutSummary';
 import {
   convertDistanceText,
@@ -55,6 +54,10 @@ describe('the manual workout form', () => {
     [{ seconds: '60' }, { seconds: 'Enter a number from 0 to 59.' }],
     [{ distance: '-1' }, { distance: 'Enter a number, such as 5.2.' }],
     [{ distance: 'far' }, { distance: 'Enter a number, such as 5.2.' }],
+    [
+      { activityType: 'swimming', distance: '1,500' },
+      { distance: 'Enter it without a comma or point, such as 1500.' },
+    ],
     [{ distance: '5001' }, { distance: 'That’s too far for one workout.' }],
   ])('refuses %j beside its field alone', (changes, expectedErrors) => {
     expect(listFieldErrors(createSchema(UK_LOCALE), { ...values, ...changes })).toEqual(

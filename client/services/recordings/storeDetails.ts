@@ -1,7 +1,6 @@
 import type { Orm } from '@/db/database';
 import { updateRecording } from '@/db/recordingRepository';
 import { saveHrSamples, saveRoute } from '@/db/seriesRepository';
-import { calculateRouteDistanceM } from '@/lib/geo';
 import { buildHistogram } from '@/lib/heartRate/histogram';
 import { mergeTotals } from '@/lib/recordings/resolveWorkoutSummary';
 import {
@@ -10,6 +9,7 @@ import {
   sanitizeRoute,
   sanitizeTotals,
 } from '@/lib/recordings/sanitize';
+import { calculateRouteDistanceM } from '@/lib/route/track';
 import type { HeartRateResult, RouteResult } from '@/platform/health/types';
 import type { RecordingTotals } from '@/types/recording';
 import type { Recording } from '@/types/workout';
@@ -41,7 +41,9 @@ export async function storeDetails(
     storedRoute = { recordingId: id, points };
     changes.routePointCount = points.length;
     changes.routeDistanceM =
-      changes.distanceM === null ? sanitizeDistanceM(calculateRouteDistanceM(points)) : null;
+      changes.distanceM === null
+        ? sanitizeDistanceM(calculateRouteDistanceM(points, recording.activityType))
+        : null;
   }
   if (route) {
     changes.needsRouteConsent = route.status === 'consentRequired' && changes.routePointCount === 0;

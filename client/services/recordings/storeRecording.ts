@@ -77,7 +77,7 @@ function resolveUtcOffset(reported: ReportedRecording, stored?: Recording): Inco
   };
 }
 
-/** The one way into the diary for a recording from the health store, a file or the user. */
+/** Stores any recording, whether from the health store, a file or the user. */
 export async function storeRecording(
   orm: Orm,
   reported: ReportedRecording,

@@ -1,10 +1,10 @@
 import { fitTimestampToUnixMilliseconds } from 'fit-file-parser';
+import { MAX_UTC_OFFSET_SEC } from '@/constants/limits';
 import { getDeviceUtcOffsetSec } from '@/lib/time';
 import type { FitMessage } from './messages';
 
 /** A lower FIT timestamp counts seconds since the device was switched on. */
 const MIN_ABSOLUTE_TIME = fitTimestampToUnixMilliseconds(0x10000000);
-const MAX_UTC_OFFSET_SEC = 14 * 3600;
 const UTC_OFFSET_STEP_SEC = 15 * 60;
 
 export interface FitClock {

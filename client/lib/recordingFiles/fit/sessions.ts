@@ -1,5 +1,5 @@
+import { countItemsBefore, sliceByTime, sortByTime } from '../../timeSeries';
 import { parseActivityType } from '../activityTypes';
-import { countItemsBefore, sliceByTime, sortByTime } from '../timeSeries';
 import type { DeviceSummary, RawRecording, TimedPoint } from '../types';
 import { resolveClock } from './clock';
 import { getDeviceName } from './fileId';

@@ -1,5 +1,5 @@
 import type { HrSample } from '@/types/recording';
-import { sortByTime } from '../timeSeries';
+import { sortByTime } from '../../timeSeries';
 import type { FitMessage } from './messages';
 
 const TICKS_PER_SEC = 1024;
