@@ -6,16 +6,15 @@ import type { GeofenceTransition } from '@/platform/location/types';
 import type { Venue } from '@/types/venue';
 import type { DiaryStorage } from '../diary/types';
 
-/** Phones do not detect smaller regions reliably. */
-const MIN_GEOFENCE_RADIUS_M = 100;
+/** Sorts a venue without visits, which is new, before every visited one. */
+const NEW_VENUE_DATE = '9999-12-31';
 
 /** Lists the automatic venues that fit the platform's region limit, most recently visited first. */
 export async function listMonitoredVenues(orm: Orm, maxCount: number): Promise<Venue[]> {
   const venues = (await listVenues(orm)).filter(({ autoCheckIn }) => autoCheckIn);
   const visits = await listVenueVisits(orm);
-  // A venue without visits is new, and sorts first.
   const getLastDate = (venue: Venue): string =>
-    visits.find(({ venueId }) => venueId === venue.id)?.lastDate ?? '9999';
+    visits.find(({ venueId }) => venueId === venue.id)?.lastDate ?? NEW_VENUE_DATE;
   return venues.sort((a, b) => getLastDate(b).localeCompare(getLastDate(a))).slice(0, maxCount);
 }
 
@@ -31,7 +30,7 @@ export async function syncGeofences(diary: DiaryStorage): Promise<void> {
       venueId: id,
       lat,
       lon,
-      radiusM: Math.max(radiusM, MIN_GEOFENCE_RADIUS_M),
+      radiusM,
     })),
   );
   await diary.database.runTransaction((orm) => deleteExpiredGeofenceEvents(orm, getCurrentTime()));

@@ -2,7 +2,6 @@ import { deleteVenue } from '@/db/venueRepository';
 import { addCheckInAt, addVenue, listCheckIns, runTask } from '@dev/testing/diaryActions';
 import { addRoute, createWorkoutFixture } from '@dev/testing/fixtures';
 import { createTestDiary, importFixtures, listWorkouts } from '@dev/testing/testDiary';
-
 import { deleteWorkout } from '../workouts/deleteWorkout';
 import { addManualCheckIn, deleteCheckIn, setWorkoutVenue } from './manualCheckIns';
 import { listPastMatches } from './matchPastWorkouts';
@@ -152,4 +151,23 @@ describe('a workout from 18:00 to 18:25 with an automatic check-in', () => {
 
     expect(await runTask(diary, listPastMatches, parkId)).toMatchObject([{ id: workoutId }]);
   });
+});
+
+it('restores the automatic check-in when a mistaken manual one is deleted', async () => {
+  await importFixtures(diary, createRun('18:00'));
+  await addCheckInAt(diary, gymId, toDateTime('18:30'));
+  const [mistakenCheckIn] = await listCheckIns(diary, gymId);
+
+  await deleteCheckIn(diary, mistakenCheckIn.id);
+
+  expect(await listVenueNames()).toEqual(['Park']);
+});
+
+it('keeps a manual check-in, unlinked, when the venue of its workout is cleared', async () => {
+  const [workout] = await importFixtures(diary, createRun('16:00'));
+  await addCheckInAt(diary, gymId, toDateTime('17:50'));
+
+  await runTask(diary, setWorkoutVenue, workout.id, null);
+
+  expect(await listCheckIns(diary, gymId)).toMatchObject([{ workoutId: null }]);
 });

@@ -11,7 +11,12 @@ import { getWorkout, updateWorkout } from '@/db/workoutRepository';
 import { getDeviceUtcOffsetSec, MS_PER_MINUTE } from '@/lib/time';
 import type { DiaryStorage } from '../diary/types';
 import { runWorkoutTransaction } from '../writeContext';
-import { findCheckInWorkout, hasManualCheckIn, resolveVenue } from './updateCheckIns';
+import {
+  findAutoVenue,
+  findCheckInWorkout,
+  hasManualCheckIn,
+  resolveVenue,
+} from './updateCheckIns';
 
 /** A second check-in at one venue within this time is a repeated tap. */
 const REPEAT_WINDOW_MS = 10 * MS_PER_MINUTE;
@@ -35,7 +40,7 @@ export function addManualCheckIn(diary: DiaryStorage, venueId: string): Promise<
   });
 }
 
-/** Deletes a check-in. No automatic one replaces it, though a later manual one may. */
+/** Deletes a check-in. The workout never checks in at that venue automatically again. */
 export function deleteCheckIn(diary: DiaryStorage, checkInId: string): Promise<void> {
   return runWorkoutTransaction(diary, async (orm, context) => {
     const checkIn = await deleteCheckInRow(orm, checkInId);
@@ -43,7 +48,14 @@ export function deleteCheckIn(diary: DiaryStorage, checkInId: string): Promise<v
     const workout = await getWorkout(orm, checkIn.workoutId);
     if (workout.venueId !== checkIn.venueId) return;
 
-    await updateWorkout(orm, workout.id, { venueMode: 'manualOnly' });
+    // A mistaken manual check-in gives way to the automatic one at another venue that it replaced.
+    const replacedVenue =
+      checkIn.source === 'manual' && workout.venueMode === 'automatic'
+        ? await findAutoVenue(orm, workout)
+        : null;
+    if (!replacedVenue || replacedVenue.id === checkIn.venueId) {
+      await updateWorkout(orm, workout.id, { venueMode: 'manualOnly' });
+    }
     await resolveVenue(orm, workout.id, context);
   });
 }
@@ -61,12 +73,16 @@ export async function setWorkoutVenue(
   if (checkIns.some((checkIn) => checkIn.venueId === venueId)) return;
 
   const current = checkIns.find((checkIn) => checkIn.venueId === workout.venueId);
-  if (venueId === null) {
-    if (current) await deleteCheckInRow(orm, current.id);
-  } else if (current) {
+  const { start, utcOffsetSec } = workout;
+  if (!current) {
+    if (venueId)
+      await insertCheckIn(orm, { venueId, time: start, utcOffsetSec, source: 'manual', workoutId });
+  } else if (venueId) {
     await updateCheckIn(orm, current.id, { venueId, source: 'manual' });
+  } else if (current.source === 'manual' && current.time !== start) {
+    // The user tapped "Check in", so the visit stays in the venue's history.
+    await updateCheckIn(orm, current.id, { workoutId: null });
   } else {
-    const { start, utcOffsetSec } = workout;
-    await insertCheckIn(orm, { venueId, time: start, utcOffsetSec, source: 'manual', workoutId });
+    await deleteCheckInRow(orm, current.id);
   }
 }

@@ -55,7 +55,7 @@ export async function hasManualCheckIn(
   return checkIns.some((checkIn) => checkIn.source === 'manual' && checkIn.venueId === venueId);
 }
 
-async function findAutoVenue(orm: Orm, workout: Workout): Promise<Venue | null> {
+export async function findAutoVenue(orm: Orm, workout: Workout): Promise<Venue | null> {
   const venues = await listVenues(orm);
   if (!venues.some(({ autoCheckIn }) => autoCheckIn)) return null;
   const { start } = workout;
