@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { AccessibilityInfo, type HostInstance } from 'react-native';
 import { App } from './App';
 import { defineImportTask } from './platform/background/importTask';
 import { createDeviceAdapters, createNativeViews } from './platform/deviceAdapters';
 import { defineGeofenceTask } from './platform/location/geofenceTask';
+import { moveAccessibilityFocus } from './platform/moveAccessibilityFocus';
 import { logGeofenceTransition } from './services/checkIns/geofences';
 import { DiaryManager } from './services/diary/DiaryManager';
 import { importInBackground } from './services/healthImport/importInBackground';
@@ -13,8 +13,7 @@ const diaryManager = new DiaryManager(createDeviceAdapters());
 const dependencies = {
   diaryManager,
   nativeViews: createNativeViews(),
-  moveAccessibilityFocus: (view: HostInstance): void =>
-    AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  moveAccessibilityFocus,
 };
 
 // The system can start a task without rendering the app, so tasks are defined at module scope.

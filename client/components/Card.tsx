@@ -25,7 +25,7 @@ interface CardHeaderProps {
   accessory?: ReactNode;
 }
 
-export function CardHeader({ icon, title, accessory }: CardHeaderProps): ReactNode {
+function CardHeader({ icon, title, accessory }: CardHeaderProps): ReactNode {
   return (
     <Row $gap={8}>
       <Icon name={icon} size={18} color="accent" />

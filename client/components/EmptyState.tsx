@@ -66,10 +66,12 @@ export function ErrorState({
   title = 'This couldn’t be loaded',
   message = 'Your diary is safe. Try again.',
   onRetry,
-}: ErrorStateProps): ReactNode {
+  children,
+}: PropsWithChildren<ErrorStateProps>): ReactNode {
   return (
     <EmptyState icon="alert-triangle" title={title} message={message}>
       <Button label="Retry" onPress={onRetry} />
+      {children}
     </EmptyState>
   );
 }

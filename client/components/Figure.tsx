@@ -40,10 +40,11 @@ interface FigureRowProps {
 
 /** Up to three figures over their labels. */
 export function FigureRow({ figures, variant }: FigureRowProps): ReactNode {
-  const defaultVariant = useIsCompact() ? 'figure' : 'title';
+  const isCompact = useIsCompact();
+  const defaultVariant = isCompact ? 'figure' : 'title';
   return (
     <WrappingRow $rowGap={12}>
-      {figures.map(({ label, ...quantity }, index) => (
+      {figures.map(({ label, shortLabel = label, ...quantity }, index) => (
         <Cell
           key={label}
           accessible
@@ -53,7 +54,7 @@ export function FigureRow({ figures, variant }: FigureRowProps): ReactNode {
         >
           <Figure {...quantity} variant={variant ?? defaultVariant} />
           <Text variant="caption" color="textMuted">
-            {label}
+            {isCompact ? shortLabel : label}
           </Text>
         </Cell>
       ))}

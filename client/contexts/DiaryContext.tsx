@@ -1,7 +1,8 @@
-import { MutationCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { getUserMessage } from '@/lib/UserFacingError';
+import type { Adapters } from '@/platform/types';
 import type { Diary } from '@/services/diary/types';
 import { type ShowToast, useToast } from './ToastContext';
 import { TodayProvider } from './TodayContext';
@@ -16,11 +17,14 @@ const DEFAULT_ERROR_MESSAGE = 'That couldn’t be saved. Nothing was changed.';
 
 const DiaryContext = createContext<Diary | null>(null);
 
-function createQueryClient(showToast: ShowToast): QueryClient {
+function createQueryClient(showToast: ShowToast, { logError }: Adapters): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: logError }),
     mutationCache: new MutationCache({
-      onError: (error, _variables, _result, { meta }) =>
-        showToast(getUserMessage(error, meta?.errorMessage ?? DEFAULT_ERROR_MESSAGE), 'error'),
+      onError: (error, _variables, _result, { meta }) => {
+        logError(error);
+        showToast(getUserMessage(error, meta?.errorMessage ?? DEFAULT_ERROR_MESSAGE), 'error');
+      },
     }),
     defaultOptions: {
       // The data is local: it is available offline, and stale only after a write.
@@ -32,7 +36,7 @@ function createQueryClient(showToast: ShowToast): QueryClient {
 
 export function DiaryProvider({ diary, children }: PropsWithChildren<{ diary: Diary }>): ReactNode {
   const showToast = useToast();
-  const [queryClient] = useState(() => createQueryClient(showToast));
+  const [queryClient] = useState(() => createQueryClient(showToast, diary.adapters));
   useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <DiaryContext value={diary}>

@@ -18,7 +18,7 @@ import type { Timestamp } from '@/types/time';
 import type { Recording } from '@/types/workout';
 import type { Orm } from './database';
 import { recordings, type tombstones } from './schema';
-import { buildIdList } from './workoutFilter';
+import { buildIdList } from './sqlFragments';
 
 const IS_LIVE_IN_HEALTH = and(isNotNull(recordings.healthReadId), eq(recordings.isRemoved, false));
 

@@ -9,6 +9,7 @@ import {
   text,
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
+import { ALL_WEEKDAYS } from '@/lib/checkIns/windows';
 import type { ActivityType } from '@/types/activity';
 import type { BucketSize, CardType, Period, ProgressMetric } from '@/types/dashboard';
 import type { MediaKind } from '@/types/media';
@@ -231,7 +232,7 @@ export const venues = sqliteTable('venues', {
   lon: real().notNull(),
   radiusM: integer().notNull(),
   autoCheckIn: integer({ mode: 'boolean' }).notNull().default(false),
-  scheduleDays: text({ mode: 'json' }).$type<number[]>().notNull().default([0, 1, 2, 3, 4, 5, 6]),
+  scheduleDays: text({ mode: 'json' }).$type<number[]>().notNull().default(ALL_WEEKDAYS),
   scheduleStart: text().notNull().default('00:00'),
   scheduleEnd: text().notNull().default('00:00'),
 });

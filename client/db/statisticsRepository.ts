@@ -13,8 +13,9 @@ import type { DateRange, LocalDate } from '@/types/time';
 import type { HrHistogram, Totals, WorkoutFilter } from '@/types/workout';
 import type { Orm } from './database';
 import { tags, workouts, workoutTags } from './schema';
+import { TOTALS_COLUMNS } from './sqlFragments';
 import { buildOlderThanCondition, NEWEST_FIRST, type TimelineCursor } from './timelineRepository';
-import { buildFilterCondition, TOTALS_COLUMNS } from './workoutFilter';
+import { buildFilterCondition } from './workoutFilter';
 
 export interface ActivityTotals extends Totals {
   activityType: ActivityType;
@@ -146,7 +147,7 @@ export async function getHighestRecordedHr(orm: Orm): Promise<number | null> {
     .where(lte(workouts.maxHr, MAX_ESTIMATED_HR));
   if (row?.bpm) return row.bpm;
 
-  // Every workout with samples peaks above the limit, so only its other samples can tell.
+  // Every workout with samples peaks above the limit, so use the highest sample within it.
   const rows = await orm
     .select({ hrHistogram: workouts.hrHistogram })
     .from(workouts)

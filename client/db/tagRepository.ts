@@ -6,7 +6,7 @@ import type { Timestamp } from '@/types/time';
 import { listCards, updateCard } from './dashboardRepository';
 import type { Orm } from './database';
 import { tags, workouts, workoutTags } from './schema';
-import { buildIdList } from './workoutFilter';
+import { buildIdList } from './sqlFragments';
 
 export interface TagChanges {
   addedTagIds: string[];

@@ -4,7 +4,8 @@ import type { LocalDate } from '@/types/time';
 import type { Totals, WorkoutFilter, WorkoutListItem } from '@/types/workout';
 import type { Orm } from './database';
 import { media, venues, workouts, workoutTags } from './schema';
-import { buildFilterCondition, TOTALS_COLUMNS } from './workoutFilter';
+import { TOTALS_COLUMNS } from './sqlFragments';
+import { buildFilterCondition } from './workoutFilter';
 
 export const TIMELINE_PAGE_SIZE = 30;
 

@@ -1,16 +1,9 @@
-import { and, count, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import { ACTIVITIES } from '@/constants/activities';
 import { foldForSearch, splitSearchTerms } from '@/lib/text';
 import { ACTIVITY_TYPES } from '@/types/activity';
 import type { TagMatch, WorkoutFilter } from '@/types/workout';
 import { tags, venues, workouts, workoutTags } from './schema';
-
-/** The aggregates of `Totals`. Every total in the app comes from these. */
-export const TOTALS_COLUMNS = {
-  workoutCount: count(),
-  durationSec: sql<number>`total(${workouts.durationSec})`,
-  distanceM: sql<number | null>`sum(${workouts.distanceM})`,
-};
 
 function buildTagCondition(tagIds: string[], tagMatch: TagMatch): SQL {
   const requiredCount = tagMatch === 'all' ? new Set(tagIds).size : 1;
@@ -48,9 +41,4 @@ export function buildFilterCondition(filter: WorkoutFilter): SQL | undefined {
     tagIds.length > 0 ? buildTagCondition(tagIds, tagMatch) : undefined,
     ...splitSearchTerms(searchText).map(buildSearchCondition),
   );
-}
-
-/** Binds any number of ids as one parameter; SQLite allows 32,766 parameters. */
-export function buildIdList(ids: readonly string[]): SQL {
-  return sql`(select value from json_each(${JSON.stringify(ids)}))`;
 }

@@ -34,10 +34,13 @@ export async function updateWorkout(
 }
 
 export async function updateNote(orm: Orm, workoutId: string, note: string): Promise<void> {
-  await orm
+  const updatedRows = await orm
     .update(workouts)
     .set({ note, searchNote: foldForSearch(note) })
-    .where(eq(workouts.id, workoutId));
+    .where(eq(workouts.id, workoutId))
+    .returning({ id: workouts.id });
+  // An import can merge a workout into another while its note is being edited.
+  if (updatedRows.length === 0) throw new RangeError(`No workout has workoutId ${workoutId}`);
 }
 
 export async function deleteWorkoutRow(orm: Orm, workoutId: string): Promise<void> {

@@ -7,7 +7,7 @@ import { useForegroundEffect } from './useForegroundEffect';
 import { useReportRejections } from './useMedia';
 import { useSyncGeofences } from './useVenues';
 
-/** Keeps the diary in step with the phone, at launch and on each return to the foreground. */
+/** Runs the import and the geofence registration at launch and on each return to the foreground. */
 export function useDiarySync(): void {
   const { healthImporter } = useDiary();
   const reportRejections = useReportRejections();

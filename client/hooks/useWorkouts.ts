@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
+  infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -37,14 +38,15 @@ export function useTimeline(
 ): UseInfiniteQueryResult<InfiniteData<TimelinePage>> {
   const { database } = useDiary();
   const isFocused = useIsFocused();
-  return useInfiniteQuery({
+  const options = infiniteQueryOptions({
     queryKey: ['timeline', filter],
     queryFn: ({ pageParam }) => database.runQuery((orm) => getTimelinePage(orm, filter, pageParam)),
     initialPageParam: FIRST_PAGE,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    placeholderData: keepPreviousData,
-    subscribed: isFocused,
   });
+  // This idle observer keeps the loaded pages, and so the scroll position, while the list is covered.
+  useInfiniteQuery({ ...options, enabled: false, notifyOnChangeProps: [] });
+  return useInfiniteQuery({ ...options, placeholderData: keepPreviousData, subscribed: isFocused });
 }
 
 export function useWorkoutList(filter: WorkoutFilter): UseQueryResult<WorkoutListItem[]> {

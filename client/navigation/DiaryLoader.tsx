@@ -6,6 +6,7 @@ import { useDependencies } from '@/contexts/DependenciesContext';
 import { DiaryProvider } from '@/contexts/DiaryContext';
 import { useStore } from '@/hooks/useStore';
 import { getUserMessage } from '@/lib/UserFacingError';
+import { RecoveryButton } from '@/screens/backup/RecoveryButton';
 import type { DiaryManager } from '@/services/diary/DiaryManager';
 import { RootNavigator } from './RootNavigator';
 
@@ -36,7 +37,9 @@ export function DiaryLoader(): ReactNode {
             'Nothing has been deleted. Try again, or restart your phone.',
           )}
           onRetry={() => startOpening(diaryManager)}
-        />
+        >
+          <RecoveryButton />
+        </ErrorState>
       );
     case 'open':
       return (

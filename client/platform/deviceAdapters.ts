@@ -8,6 +8,7 @@ import { createDeviceFileSystem } from './files/deviceFileSystem';
 import { createHealthConnectStore } from './health/healthConnect/healthConnectStore';
 import { createHealthKitStore } from './health/healthKit/healthKitStore';
 import { createDeviceLocation } from './location/deviceLocation';
+import { logError } from './logError';
 import { DeviceTileMap } from './map/DeviceTileMap';
 import { createDeviceMediaLibrary } from './media/deviceMediaLibrary';
 import { DeviceVideoPlayer } from './media/DeviceVideoPlayer';
@@ -32,6 +33,7 @@ export function createDeviceAdapters(): Adapters {
     sqlite: expoSqliteDriver,
     zip: createDeviceZipArchiver(),
     region: getDeviceRegion(),
+    logError,
   };
 }
 

@@ -33,6 +33,8 @@ export interface Adapters {
   zip: ZipArchiver;
   region: Region;
   getCurrentTime: () => Timestamp;
+  /** Writes a failure that the app handles to the device's own log. */
+  logError: (error: unknown) => void;
 }
 
 /** Components that wrap a native view. */

@@ -1,5 +1,5 @@
 import type { Orm } from '@/db/database';
-import type { LocationAccess } from '@/platform/location/types';
+import { hasPreciseLocation } from '@/platform/location/hasPreciseLocation';
 import type { Timestamp } from '@/types/time';
 import type { DiaryStorage } from './diary/types';
 
@@ -7,10 +7,6 @@ import type { DiaryStorage } from './diary/types';
 export interface WriteContext {
   currentTime: Timestamp;
   canAutoCheckIn: boolean;
-}
-
-export function hasPreciseLocation(access: LocationAccess): boolean {
-  return access === 'foreground' || access === 'always';
 }
 
 /** Runs a transaction that may add, move or check in workouts. */

@@ -45,7 +45,7 @@ async function launchInBrowser(): Promise<DevEnvironment> {
   const [pageLoad] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
   const environment = await launchScenario({
     adapters: await createBrowserAdapters(),
-    address: location.search,
+    launchKey: location.search,
     forcesCleanStart: parameters.has('scenario') && pageLoad?.type !== 'reload',
     loadScenario: (createdAt) =>
       fixtureUrl

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { captureRef } from 'react-native-view-shot';
 import type { DocumentPicker } from '@/platform/files/types';
+import { logError } from '@/platform/logError';
 import { getDeviceRegion } from '@/platform/region/deviceRegion';
 import type { Sharing } from '@/platform/sharing/types';
 import type { LaunchOptions } from '../scenarios/launchScenario';
@@ -43,6 +44,7 @@ export async function createBrowserAdapters(): Promise<LaunchOptions['adapters']
     location: new FakeLocation(),
     mediaLibrary: createBrowserMediaLibrary(fileSystem),
     region: getDeviceRegion(),
+    logError,
     sharing,
     sqlite: createBrowserSqliteDriver(fileSystem),
     zip: createFflateZipArchiver(fileSystem),

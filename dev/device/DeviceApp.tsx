@@ -4,6 +4,7 @@ import { type ReactNode, use } from 'react';
 import { App } from '@/App';
 import { createDeviceAdapters, createNativeViews } from '@/platform/deviceAdapters';
 import { defineGeofenceTask } from '@/platform/location/geofenceTask';
+import { moveAccessibilityFocus } from '@/platform/moveAccessibilityFocus';
 import { logGeofenceTransition } from '@/services/checkIns/geofences';
 import { createDevActions } from '../scenarios/devActions';
 import { type DevEnvironment, launchScenario } from '../scenarios/launchScenario';
@@ -23,12 +24,12 @@ async function switchScenario(name: string): Promise<void> {
 
 /** Launches the chosen scenario, and puts the controls in the development menu. */
 async function launchOnDevice(): Promise<DevEnvironment> {
-  const address = (await adapters.keyValueStore.getItem(SCENARIO_KEY)) ?? 'demo';
+  const launchKey = (await adapters.keyValueStore.getItem(SCENARIO_KEY)) ?? 'demo';
   const environment = await launchScenario({
     adapters,
-    address,
+    launchKey,
     forcesCleanStart: false,
-    loadScenario: (createdAt) => createScenario(address, createdAt),
+    loadScenario: (createdAt) => createScenario(launchKey, createdAt),
   });
   await registerDevMenuItems([
     ...Object.entries(createDevActions(environment)).map(([name, callback]) => ({
@@ -51,5 +52,11 @@ defineGeofenceTask(async (transition) => {
 });
 
 export function DeviceApp(): ReactNode {
-  return <App diaryManager={use(environmentPromise).diaryManager} nativeViews={nativeViews} />;
+  return (
+    <App
+      diaryManager={use(environmentPromise).diaryManager}
+      nativeViews={nativeViews}
+      moveAccessibilityFocus={moveAccessibilityFocus}
+    />
+  );
 }

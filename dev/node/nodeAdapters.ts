@@ -19,7 +19,7 @@ import {
   type ScriptedSharing,
 } from './scriptedDialogs';
 
-export const UK_REGION: Region = {
+const UK_REGION: Region = {
   isMonthBeforeDay: false,
   uses24HourClock: true,
   decimalSeparator: '.',
@@ -35,7 +35,8 @@ export interface NodeAdapters extends Adapters {
   mediaLibrary: ScriptedMediaLibrary;
   sharing: ScriptedSharing;
   sqlite: FaultySqliteDriver;
-  /** It stands still until a caller sets it. */
+  loggedErrors: unknown[];
+  /** Constant until a caller sets it. */
   clock: { currentTime: Timestamp };
 }
 
@@ -43,6 +44,7 @@ export interface NodeAdapters extends Adapters {
 export function createNodeAdapters(rootPath: string, currentTime: Timestamp): NodeAdapters {
   const fileSystem = createNodeFileSystem(rootPath);
   const clock = { currentTime };
+  const loggedErrors: unknown[] = [];
   return {
     backgroundImport: new FakeBackgroundImport(),
     documentPicker: createScriptedDocumentPicker(
@@ -58,6 +60,8 @@ export function createNodeAdapters(rootPath: string, currentTime: Timestamp): No
     sqlite: new FaultySqliteDriver(nodeSqliteDriver),
     zip: createFflateZipArchiver(fileSystem),
     region: UK_REGION,
+    loggedErrors,
+    logError: (error) => void loggedErrors.push(error),
     clock,
     getCurrentTime: () => clock.currentTime,
   };

@@ -9,16 +9,16 @@ import type { Scenario } from './types';
 
 const LAUNCH_KEY = 'dev.launch';
 
-/** What a launch remembers, so that a reload finds the same health store and diary. */
+/** Stored at each clean start, so that a reload finds the same health store and diary. */
 interface StoredLaunch {
-  address: string;
+  launchKey: string;
   createdAt: Timestamp;
 }
 
 export interface LaunchOptions {
   adapters: Omit<Adapters, 'healthStore' | 'getCurrentTime'>;
-  /** Identifies the scenario or the fixture. Another address than the last one starts clean. */
-  address: string;
+  /** Identifies the scenario or the fixture. Another launchKey than the last one starts clean. */
+  launchKey: string;
   forcesCleanStart: boolean;
   loadScenario: (createdAt: Timestamp) => Scenario | Promise<Scenario>;
 }
@@ -44,7 +44,7 @@ function createHealthStore({
 
 export async function launchScenario({
   adapters,
-  address,
+  launchKey,
   forcesCleanStart,
   loadScenario,
 }: LaunchOptions): Promise<DevEnvironment> {
@@ -52,8 +52,8 @@ export async function launchScenario({
   const lastLaunch = JSON.parse(
     (await keyValueStore.getItem(LAUNCH_KEY)) ?? 'null',
   ) as StoredLaunch | null;
-  const isResumed = !forcesCleanStart && lastLaunch?.address === address;
-  const launch = isResumed ? lastLaunch : { address, createdAt: Date.now() };
+  const isResumed = !forcesCleanStart && lastLaunch?.launchKey === launchKey;
+  const launch = isResumed ? lastLaunch : { launchKey, createdAt: Date.now() };
 
   const scenario = await loadScenario(launch.createdAt);
   const clockOffsetMs = (scenario.currentTime ?? Date.now()) - Date.now();
@@ -77,7 +77,7 @@ export async function launchScenario({
     await keyValueStore.setItem(LAUNCH_KEY, JSON.stringify(launch));
   }
 
-  // The stand-ins forget their permissions on a reload, so past onboarding they count as answered.
+  // The stand-ins do not persist permissions, so after onboarding they count as requested.
   if ((await diaryManager.getDiary()).settings.getState().isOnboardingComplete) {
     await healthStore.requestAccess();
     if (location instanceof FakeLocation) await location.requestBackgroundAccess();

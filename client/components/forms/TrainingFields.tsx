@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
-import { useController, useForm, type UseFormReturn } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { STREAK_TARGET_RANGE } from '@/constants/limits';
 import { useToday } from '@/contexts/TodayContext';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useHrSettings, useSetting } from '@/hooks/useSettings';
 import { clampValue } from '@/lib/collections';
 import { parseDecimal } from '@/lib/format/numbers';
@@ -24,8 +24,7 @@ export function useTrainingForm(): TrainingForm {
   const { birthYear, maxHrOverride } = useHrSettings();
   const streakTarget = useSetting('streakTarget');
   const today = useToday();
-  return useForm({
-    resolver: standardSchemaResolver(createTrainingFormSchema(getYear(today))),
+  return useSchemaForm(createTrainingFormSchema(getYear(today)), {
     defaultValues: {
       birthYear: String(birthYear ?? ''),
       maxHrOverride: String(maxHrOverride ?? ''),

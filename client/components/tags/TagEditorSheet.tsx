@@ -51,17 +51,17 @@ export function TagEditorSheet({
   }
 
   const changes = { addedTagIds: listChangedIds(true), removedTagIds: listChangedIds(false) };
-  const isDirty = isFormDirty || changes.addedTagIds.length + changes.removedTagIds.length > 0;
+  const isDirty = changes.addedTagIds.length + changes.removedTagIds.length > 0;
   const requestClose = (): void => (isDirty ? confirmDiscard(onClose) : onClose());
+  const showTagList = (): void => setIsCreating(false);
 
   if (isCreating) {
     return (
-      <Sheet title="New tag" onClose={requestClose}>
-        <TagForm
-          workoutIds={workoutIds}
-          onDirtyChange={setIsFormDirty}
-          onSaved={() => setIsCreating(false)}
-        />
+      <Sheet
+        title="New tag"
+        onClose={() => (isFormDirty ? confirmDiscard(showTagList) : showTagList())}
+      >
+        <TagForm workoutIds={workoutIds} onDirtyChange={setIsFormDirty} onSaved={showTagList} />
       </Sheet>
     );
   }

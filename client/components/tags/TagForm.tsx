@@ -1,7 +1,7 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ReactNode, useEffect } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { TAG_COLORS } from '@/constants/tagColors';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useCreateTag, useTags, useUpdateTag } from '@/hooks/useTags';
 import { createTagFormSchema } from '@/lib/validation/tag';
 import type { Tag, TagInput } from '@/types/tag';
@@ -23,10 +23,12 @@ export function TagForm({ tag, workoutIds = [], onDirtyChange, onSaved }: TagFor
   const creation = useCreateTag(workoutIds);
   const update = useUpdateTag();
   const nextColor = TAG_COLORS[tags.length % TAG_COLORS.length] ?? TAG_COLORS[0];
-  const { control, handleSubmit } = useForm({
-    resolver: standardSchemaResolver(createTagFormSchema(tags.filter(({ id }) => id !== tag?.id))),
-    defaultValues: { name: tag?.name ?? '', color: tag?.color ?? nextColor.light },
-  });
+  const { control, handleSubmit } = useSchemaForm(
+    createTagFormSchema(tags.filter(({ id }) => id !== tag?.id)),
+    {
+      defaultValues: { name: tag?.name ?? '', color: tag?.color ?? nextColor.light },
+    },
+  );
   const { field: colorField } = useController({ control, name: 'color' });
   const { isDirty } = useFormState({ control });
   useEffect(() => {

@@ -1,3 +1,4 @@
+import type { Bounds } from '@/lib/route/projection';
 import type { Coordinate } from '@/types/recording';
 
 export interface MapMarker {
@@ -8,15 +9,9 @@ export interface MapMarker {
   label: string;
 }
 
-/** The centre and the extent of the visible area. It may span the antimeridian. */
-export interface MapRegion extends Coordinate {
-  latDelta: number;
-  lonDelta: number;
-}
-
 /** The props of both the tile map and the bare SVG map. Each fills its parent. */
 export interface MapProps {
-  region: MapRegion;
+  region: Bounds;
   polylines: Coordinate[][];
   /** Drawn thin and muted, for orientation. */
   secondaryPolylines?: Coordinate[][];

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useToast } from '@/contexts/ToastContext';
-import { type DiaryContents, getDiaryContents } from '@/db/integrity';
+import { type DiaryContents, getDiaryContents } from '@/db/diaryContents';
 import { useDeviceAction, useDiaryQuery } from '@/hooks/useDiaryQuery';
 import { useLocale } from '@/hooks/useSettings';
 import { formatDate } from '@/lib/format/dates';

@@ -12,6 +12,7 @@ import { formatBucketTick } from '@/lib/format/progress';
 import { formatRoundedDuration } from '@/lib/format/quantities';
 import { ZONES } from '@/lib/heartRate/zones';
 import { BUCKET_COUNT, getBucketWindow } from '@/lib/statistics/buckets';
+import { joinParts } from '@/lib/text';
 import { loadZoneHistory } from '@/services/statistics/zones';
 import { BucketControl } from './CardControls';
 import { CardEmptyState } from './CardEmptyState';
@@ -43,12 +44,13 @@ export function ZoneHistoryContent({ card, filter, onChange }: CardContentProps)
   const query = useDiaryQuery(['zoneHistory', filter, bucketWindow, hrSettings], (orm) =>
     loadZoneHistory(orm, filter, bucketWindow, hrSettings),
   );
+  const isEstimated = hrSettings.maxHrOverride === null && hrSettings.birthYear === null;
   const rangeLabel = `${BUCKET_COUNT} ${card.bucket}s`;
 
   function renderHistory(history: number[][]): ReactNode {
     const longestSec = Math.max(...history.slice(1).flat());
     if (longestSec === 0)
-      return <CardEmptyState message={`No heart rate data in the last ${rangeLabel}.`} />;
+      return <CardEmptyState message={`No time in heart rate zones in the last ${rangeLabel}.`} />;
     const getHeight = (seconds: number): number =>
       seconds === 0 ? 0 : Math.max((seconds / longestSec) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
     const formatTime = (seconds: number): string => formatRoundedDuration(seconds, locale);
@@ -98,7 +100,7 @@ export function ZoneHistoryContent({ card, filter, onChange }: CardContentProps)
       <Row $gap={8}>
         <Fill>
           <Text variant="caption" color="textMuted">
-            Last {rangeLabel}
+            {joinParts([`Last ${rangeLabel}`, isEstimated && 'estimated'])}
           </Text>
         </Fill>
         <BucketControl card={card} onChange={onChange} />

@@ -15,7 +15,7 @@ const TOPICS = [
   {
     icon: 'map-pin',
     title: 'Location',
-    text: 'Location is optional, and used only for venue check-ins. Laurel notes when you arrive at or leave your own venues, and forgets it after 30 days.',
+    text: 'Location is optional, and used only for venue check-ins. For 30 days your diary keeps when you arrived at or left your own venues, and your position on arrival. A backup holds them too.',
   },
   {
     icon: 'map',

@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { Fill } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { useFirstWorkoutDate } from '@/hooks/useStatistics';
 import { toggleItem } from '@/lib/collections';
 import type { WorkoutListItem } from '@/types/workout';
 import { FilterBar } from './FilterBar';
+import { ImportSpinner } from './ImportSpinner';
 import { SearchHeader } from './SearchHeader';
 import { SelectionHeader } from './SelectionHeader';
 import { TimelineHeader } from './TimelineHeader';
@@ -37,11 +39,14 @@ export function TimelineScreen(): ReactNode {
       {hasWorkouts && (
         <FilterBar {...filterProps} onSelect={selectedIds ? undefined : startSelecting} />
       )}
-      <TimelineList
-        {...filterProps}
-        selectedIds={selectedIds}
-        onToggleSelection={toggleSelection}
-      />
+      <Fill>
+        <TimelineList
+          {...filterProps}
+          selectedIds={selectedIds}
+          onToggleSelection={toggleSelection}
+        />
+        {hasWorkouts && <ImportSpinner />}
+      </Fill>
     </Screen>
   );
 }

@@ -26,7 +26,7 @@ export function useImportProblem(): ImportProblem | null {
     return {
       title: `Couldn’t import from ${displayName}`,
       message: status.message,
-      actions: [retryAction],
+      actions: [retryAction, settingsAction],
     };
   }
   if (status.state === 'quotaReached') {

@@ -8,7 +8,7 @@ import { updateVenueAutomation } from '@/db/venueRepository';
 import { useDiaryMutation } from '@/hooks/useDiaryQuery';
 import { useLocationAccess } from '@/hooks/useLocation';
 import { useVenueTransaction } from '@/hooks/useVenues';
-import { hasPreciseLocation } from '@/services/writeContext';
+import { hasPreciseLocation } from '@/platform/location/hasPreciseLocation';
 import type { Venue } from '@/types/venue';
 import { LocationNotice } from './LocationNotice';
 

@@ -53,7 +53,8 @@ export function LocationNotice({
         actions={actions}
       />
     );
-  if (isFetching || monitoredVenues?.some(({ id }) => id === venueId) !== false) return null;
+  if (isFetching || !monitoredVenues) return null;
+  if (monitoredVenues.some(({ id }) => id === venueId)) return null;
   return (
     <Notice
       icon="info"

@@ -3,8 +3,8 @@ import styled from 'styled-components/native';
 import { MapFrame, MapView } from '@/components/map/MapView';
 import { Skeleton } from '@/components/Skeleton';
 import { calculateDistanceM } from '@/lib/geo';
-import { createBoundsAround } from '@/lib/route/projection';
-import type { MapMarker, MapRegion } from '@/platform/map/types';
+import { type Bounds, createBoundsAround } from '@/lib/route/projection';
+import type { MapMarker } from '@/platform/map/types';
 import type { Coordinate } from '@/types/recording';
 import type { Venue } from '@/types/venue';
 import { useRecentRoutes } from './useRecentRoutes';
@@ -12,7 +12,7 @@ import { useRecentRoutes } from './useRecentRoutes';
 const MAP_HEIGHT = 260;
 const PIN_EXTENT_M = 1200;
 const NEIGHBOURHOOD_EXTENT_M = 4000;
-const WORLD_REGION: MapRegion = { lat: 30, lon: 0, latDelta: 100, lonDelta: 100 };
+const WORLD_REGION: Bounds = { lat: 30, lon: 0, latDelta: 100, lonDelta: 100 };
 
 interface PinMapProps {
   pin: Coordinate | undefined;
@@ -28,9 +28,9 @@ const Frame = styled(MapFrame)`
 /** Shows the user's own routes and venues for orientation, because there may be no tiles. */
 export function PinMap({ pin, radiusM, otherVenues, onPress }: PinMapProps): ReactNode {
   const { data: routes = [], isPending } = useRecentRoutes();
-  const [lastTap, setLastTap] = useState<{ position: Coordinate; region: MapRegion } | null>(null);
+  const [lastTap, setLastTap] = useState<{ position: Coordinate; region: Bounds } | null>(null);
 
-  function getRegion(): MapRegion {
+  function getRegion(): Bounds {
     // A tapped pin leaves the view where it is; any other change of the pin centres it.
     if (pin && lastTap && calculateDistanceM(pin, lastTap.position) < 2) return lastTap.region;
     if (pin) return createBoundsAround(pin, PIN_EXTENT_M);

@@ -10,7 +10,7 @@ import { useOpenLocationSettings } from '@/hooks/useLocation';
 import { useLocale } from '@/hooks/useSettings';
 import { formatDate } from '@/lib/format/dates';
 import { describeFigures } from '@/lib/format/workoutFigures';
-import { hasPreciseLocation } from '@/services/writeContext';
+import { hasPreciseLocation } from '@/platform/location/hasPreciseLocation';
 import type { Coordinate } from '@/types/recording';
 import { useRecentRoutes } from './useRecentRoutes';
 

@@ -1,11 +1,11 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
 import { DEFAULT_VENUE_RADIUS_M } from '@/constants/limits';
 import { insertVenue, updateVenue } from '@/db/venueRepository';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useLocale } from '@/hooks/useSettings';
 import { useVenueTransaction } from '@/hooks/useVenues';
 import { toCoordinateFormValues, venueFormSchema } from '@/lib/validation/venue';
@@ -33,8 +33,7 @@ export function VenueForm({
 }: VenueFormProps): ReactNode {
   const navigation = useAppNavigation();
   const locale = useLocale();
-  const form = useForm({
-    resolver: standardSchemaResolver(venueFormSchema),
+  const form = useSchemaForm(venueFormSchema, {
     defaultValues: {
       name: venue?.name ?? '',
       radiusM: String(venue?.radiusM ?? DEFAULT_VENUE_RADIUS_M),

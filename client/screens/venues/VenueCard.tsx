@@ -18,9 +18,9 @@ import { formatLocalTime, formatRecentDate } from '@/lib/format/dates';
 import { formatNumber, pluralizeNoun } from '@/lib/format/numbers';
 import { formatWindow } from '@/lib/format/schedules';
 import { getDeviceUtcOffsetSec } from '@/lib/time';
+import { hasPreciseLocation } from '@/platform/location/hasPreciseLocation';
 import type { LocationAccess } from '@/platform/location/types';
 import { addManualCheckIn } from '@/services/checkIns/manualCheckIns';
-import { hasPreciseLocation } from '@/services/writeContext';
 
 interface VenueCardProps {
   venue: VenueListItem;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { MapView } from '@/components/map/MapView';
 import { calculateDistanceM, METRES_PER_DEGREE } from '@/lib/geo';
-import { scaleBounds } from '@/lib/route/projection';
+import { type Bounds, scaleBounds } from '@/lib/route/projection';
 import type { RouteShape } from '@/lib/route/routeShape';
 import { roundDownToStep } from '@/lib/route/scaleBar';
 import type { Split } from '@/lib/route/splits';
-import type { MapMarker, MapRegion } from '@/platform/map/types';
+import type { MapMarker } from '@/platform/map/types';
 
 const MIN_MARKER_COUNT = 3;
 /** Markers nearer to each other than this share of the route's extent would overlap. */
@@ -38,7 +38,7 @@ function createMarkers({ start, finish, bounds }: RouteShape, splits: Split[]): 
 }
 
 /** Leaves a margin around the route, and more below it, where the card has its controls. */
-function createRegion({ bounds }: RouteShape): MapRegion {
+function createRegion({ bounds }: RouteShape): Bounds {
   const region = scaleBounds(bounds, 1.25);
   return { ...region, lat: region.lat - region.latDelta * 0.1, latDelta: region.latDelta * 1.22 };
 }

@@ -9,7 +9,6 @@ import { TagEditorSheet } from '@/components/tags/TagEditorSheet';
 import { Text } from '@/components/Text';
 import { useToday } from '@/contexts/TodayContext';
 import { useOpenTimeline } from '@/hooks/useAppNavigation';
-import { useIsCompact } from '@/hooks/useLayout';
 import { useLocale } from '@/hooks/useSettings';
 import { useTags } from '@/hooks/useTags';
 import { splitIntoBatches } from '@/lib/collections';
@@ -26,15 +25,12 @@ const Heading = styled.View`
 export function WorkoutOverview({ workout }: { workout: WorkoutListItem }): ReactNode {
   const locale = useLocale();
   const today = useToday();
-  const isCompact = useIsCompact();
   const openTimeline = useOpenTimeline();
   const tags = useTags().filter(({ id }) => workout.tagIds.includes(id));
   const [isEditingTags, setIsEditingTags] = useState(false);
   const closeTagEditor = (): void => setIsEditingTags(false);
 
-  const figures = formatWorkoutFigures(workout, locale).map((figure) =>
-    isCompact ? { ...figure, label: figure.label.replace('heart rate', 'HR') } : figure,
-  );
+  const figures = formatWorkoutFigures(workout, locale);
   const [mainFigures = [], otherFigures] = splitIntoBatches(figures, 3);
   const times = [workout.start, workout.end].map((time) =>
     formatClockTime(time, workout.utcOffsetSec, locale),

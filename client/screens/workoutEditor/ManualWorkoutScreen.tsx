@@ -1,6 +1,5 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
-import { FormProvider, useController, useForm, useFormState } from 'react-hook-form';
+import { FormProvider, useController, useFormState } from 'react-hook-form';
 import { DateTimeTiles } from '@/components/forms/DateTimeTiles';
 import { Field } from '@/components/forms/Field';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -10,6 +9,7 @@ import { useDiary } from '@/contexts/DiaryContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useCurrentTime } from '@/contexts/TodayContext';
 import { useDiaryMutation } from '@/hooks/useDiaryQuery';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useLocale } from '@/hooks/useSettings';
 import { MS_PER_HOUR, toDeviceDate, toDeviceTime } from '@/lib/time';
 import { createManualWorkoutFormSchema, toFigureFormValues } from '@/lib/validation/workout';
@@ -29,8 +29,7 @@ export function ManualWorkoutScreen({
 
   const start = route.params?.start ?? currentTime - MS_PER_HOUR;
   const activityType = route.params?.activityType ?? 'running';
-  const form = useForm({
-    resolver: standardSchemaResolver(createManualWorkoutFormSchema(locale, getCurrentTime)),
+  const form = useSchemaForm(createManualWorkoutFormSchema(locale, getCurrentTime), {
     defaultValues: {
       ...toFigureFormValues({ activityType, durationSec: 0, distanceM: null }, locale),
       date: toDeviceDate(start),

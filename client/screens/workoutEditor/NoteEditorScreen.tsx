@@ -1,17 +1,16 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { NoteField } from '@/components/forms/NoteField';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSaveNote } from '@/hooks/useWorkouts';
 import { noteFormSchema } from '@/lib/validation/workout';
 import type { ScreenProps } from '@/types/navigation';
 
 export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactNode {
   const { workoutId, note } = route.params;
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useSchemaForm(noteFormSchema, {
     mode: 'onChange',
-    resolver: standardSchemaResolver(noteFormSchema),
     defaultValues: { note },
   });
   const { isDirty } = useFormState({ control });

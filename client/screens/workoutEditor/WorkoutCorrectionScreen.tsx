@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { FormScreen, PendingFormScreen } from '@/components/forms/FormScreen';
 import { Notice } from '@/components/Notice';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useLocale } from '@/hooks/useSettings';
 import { useCorrectWorkout, useWorkoutDetail } from '@/hooks/useWorkouts';
 import { describeFigures } from '@/lib/format/workoutFigures';
@@ -22,10 +22,7 @@ function CorrectionForm({ workout, recordings }: WorkoutDetail): ReactNode {
   const locale = useLocale();
   const correction = useCorrectWorkout(workout.id);
   const recorded = resolveWorkoutSummary(recordings, NO_CORRECTIONS);
-  const form = useForm({
-    resolver: standardSchemaResolver(
-      createCorrectionFormSchema({ recorded, current: workout }, locale),
-    ),
+  const form = useSchemaForm(createCorrectionFormSchema({ recorded, current: workout }, locale), {
     defaultValues: toFigureFormValues(workout, locale),
   });
   const { isDirty } = useFormState({ control: form.control });

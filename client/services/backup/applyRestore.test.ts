@@ -16,7 +16,7 @@ import {
 
 import { deleteAllData } from '../diary/deleteAllData';
 import { attachMedia } from '../media/attachMedia';
-import { applyRestore, undoRestore } from './applyRestore';
+import { applyRestore, replaceUnreadableDiary, undoRestore } from './applyRestore';
 import { createBackup } from './createBackup';
 import { discardStagedRestore, stageRestore } from './stageRestore';
 
@@ -186,3 +186,15 @@ it.each([
     expect(await listAnnotations(restored)).toEqual(await listAnnotations(diary));
   },
 );
+
+it('restores a backup over a diary that cannot be opened', async () => {
+  const expectedWorkouts = await listWorkouts(diary);
+  adapters.documentPicker.selection = [await createBackupDocument(diary)];
+  await diaryManager.closeDiary();
+  await adapters.fileSystem.writeFile(`${diary.directory}/diary.db`, 'not a database');
+  await expect(diaryManager.getDiary()).rejects.toThrow('not a database');
+
+  await replaceUnreadableDiary(diaryManager);
+
+  expect(await listWorkouts(await diaryManager.getDiary())).toEqual(expectedWorkouts);
+});

@@ -1,5 +1,6 @@
 import { openDatabase } from '@/db/database';
-import { assertIntegrity, type DiaryContents, getDiaryContents } from '@/db/integrity';
+import { type DiaryContents, getDiaryContents } from '@/db/diaryContents';
+import { assertIntegrity } from '@/db/integrity';
 import { listMediaUris } from '@/db/mediaRepository';
 import { clearHealthReadIds } from '@/db/recordingRepository';
 import { sumBy } from '@/lib/collections';

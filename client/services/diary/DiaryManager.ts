@@ -55,6 +55,7 @@ export class DiaryManager {
       this.state.setState({ status: 'open', diary });
       return diary;
     } catch (error) {
+      this.adapters.logError(error);
       this.state.setState({ status: 'failed', error });
       throw error;
     }

@@ -8,7 +8,7 @@ export const SETTINGS_FILE_NAME = 'settings.json';
 export const MEDIA_DIRECTORY_NAME = 'media';
 
 /** A config plugin excludes this directory from iCloud backup by name. */
-export function getDiariesDirectory(fileSystem: FileSystem): string {
+function getDiariesDirectory(fileSystem: FileSystem): string {
   return `${fileSystem.documentDirectory}/diaries`;
 }
 

@@ -65,3 +65,12 @@ it('keeps the diary when the key-value store has lost its pointer', async () => 
 
   expect(await listWorkouts(await diaryManager.getDiary())).toEqual(workouts);
 });
+
+it('gives an invalid stored setting its default, and keeps the others', async () => {
+  const { adapters, diaryManager } = createTestInstallation();
+  await adapters.keyValueStore.setItem('settings', '{"streakTarget":99,"units":"mi"}');
+
+  const { settings } = await diaryManager.getDiary();
+
+  expect(settings.getState()).toMatchObject({ streakTarget: 1, units: 'mi' });
+});

@@ -105,9 +105,11 @@ export async function importFiles(
 
   async function importDocument(picked: PickedDocument): Promise<void> {
     if (signal?.aborted) return deleteTemporaryCopy(adapters.fileSystem, picked);
-    if ((picked.byteCount ?? 0) > MAX_ARCHIVE_BYTES) {
+    // Only the name is known before the copy, which would take minutes for a large video.
+    const isArchive = /\.zip$/i.test(picked.name);
+    if ((picked.byteCount ?? 0) > (isArchive ? MAX_ARCHIVE_BYTES : MAX_FILE_BYTES)) {
       await deleteTemporaryCopy(adapters.fileSystem, picked);
-      throw new UserFacingError(REFUSAL_REASONS.archiveTooLarge);
+      throw new UserFacingError(REFUSAL_REASONS[isArchive ? 'archiveTooLarge' : 'fileTooLarge']);
     }
     await withLocalCopy(adapters.fileSystem, picked, async (uri, temporaryDirectory) => {
       if (await isZipFile(adapters.fileSystem, uri)) {

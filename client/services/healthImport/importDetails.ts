@@ -1,6 +1,6 @@
 import { findRecording, queueWithheldRoutes } from '@/db/recordingRepository';
 import { HealthStoreError } from '@/platform/health/HealthStoreError';
-import type { HealthStore } from '@/platform/health/types';
+import type { Adapters } from '@/platform/types';
 import type { Recording } from '@/types/workout';
 import type { Diary, DiaryStorage } from '../diary/types';
 import { type RecordingDetails, storeDetails } from '../recordings/storeDetails';
@@ -16,7 +16,7 @@ interface DetailRead {
 
 /** Reads every detail of a pending recording, and otherwise only those that it lacks. */
 async function readDetails(
-  healthStore: HealthStore,
+  { healthStore, logError }: Adapters,
   recording: Recording,
   id: string,
 ): Promise<DetailRead> {
@@ -24,6 +24,7 @@ async function readDetails(
   // A failure of one record is counted; a failure of the whole store ends the import.
   const recordFailure = (error: unknown): undefined => {
     if (error instanceof HealthStoreError && error.code !== 'unknown') throw error;
+    logError(error);
     read.hasFailed = true;
   };
 
@@ -75,7 +76,7 @@ export async function importDetails(diary: DiaryStorage, recordingId: number): P
   if (!recording?.healthUuid || recording.healthReadId === null || recording.isRemoved)
     return false;
 
-  const read = await readDetails(diary.adapters.healthStore, recording, recording.healthUuid);
+  const read = await readDetails(diary.adapters, recording, recording.healthUuid);
   if (!recording.hasPendingDetails && !hasNewDetails(recording, read.details)) return false;
   await commitDetails(diary, recordingId, read);
   return true;

@@ -1,15 +1,9 @@
 import fs from 'node:fs';
-
 import { listMedia } from '@/db/mediaRepository';
+import { createPickedMedia } from '@dev/node/pickedFiles';
 import { runTask } from '@dev/testing/diaryActions';
 import { createWorkoutFixture } from '@dev/testing/fixtures';
-import {
-  createPickedMedia,
-  createTestDiary,
-  importFixtures,
-  listFiles,
-} from '@dev/testing/testDiary';
-
+import { createTestDiary, importFixtures, listFiles } from '@dev/testing/testDiary';
 import { deleteWorkout } from '../workouts/deleteWorkout';
 import { attachMedia } from './attachMedia';
 import { deleteOrphanedMedia, removeMedia, resolveMediaUri } from './mediaFiles';
@@ -88,7 +82,7 @@ describe('attachMedia', () => {
 });
 
 describe('deleting media files', () => {
-  it('follows the deletion of their workout', async () => {
+  it('deletes the files with their workout', async () => {
     await attachItems({}, {});
     expect(listMediaFiles()).toHaveLength(4);
 
@@ -97,7 +91,7 @@ describe('deleting media files', () => {
     expect(listMediaFiles()).toEqual([]);
   });
 
-  it('covers an item attached while its workout is deleted', async () => {
+  it('deletes a file attached during workout deletion', async () => {
     const item = await createPickedMedia(adapters);
 
     await Promise.all([deleteWorkout(diary, workoutId), attachMedia(diary, workoutId, [item])]);
@@ -116,7 +110,7 @@ describe('deleting media files', () => {
     expect(listMediaFiles()).toEqual([]);
   });
 
-  it('takes only the files without a row for orphans', async () => {
+  it('deletes only files without a media row', async () => {
     await attachItems({});
     const expectedFiles = listMediaFiles();
     await adapters.fileSystem.writeFile(resolveMediaUri(diary, 'media/orphan.jpg'), 'bytes');

@@ -3,7 +3,6 @@ import { dumpDiary } from '@dev/node/dumpDiary';
 import { addTag, reimportWorkouts, runTask } from '@dev/testing/diaryActions';
 import { addHeartRate, addRoute, createWorkoutFixture } from '@dev/testing/fixtures';
 import { createTestDiary, importFixtures } from '@dev/testing/testDiary';
-
 import { deleteWorkout } from './deleteWorkout';
 
 const RUN = addHeartRate(addRoute(createWorkoutFixture()), 150);
@@ -67,7 +66,7 @@ it.each([
   expect(await importFixtures(diary, fixture)).toEqual([]);
 });
 
-it('keeps the right one of two from one source through a complete read', async () => {
+it('keeps the undeleted one of two recordings from one source through a complete read', async () => {
   const [kept, deleted] = await importFixtures(diary, RUN, TRIMMED_RUN);
   await deleteWorkout(diary, deleted.id);
   diary.adapters.healthStore.expireAnchors();

@@ -1,4 +1,5 @@
 import { getTotals } from '@/db/statisticsRepository';
+import { updateNote } from '@/db/workoutRepository';
 import { NO_CORRECTIONS } from '@/lib/recordings/resolveWorkoutSummary';
 import {
   addAnnotations,
@@ -17,7 +18,6 @@ import {
   saveFixtures,
 } from '@dev/testing/testDiary';
 import { setDeviceTimeZone } from '@dev/testing/timeZones';
-
 import { importInBackground } from '../healthImport/importInBackground';
 import { addManualWorkout, correctWorkout } from './editWorkout';
 
@@ -127,4 +127,16 @@ it('keeps the edits made while a background import reads the same workout', asyn
 
   expect(await listAnnotations(diary)).toEqual([ANNOTATIONS]);
   expect(await listWorkouts(diary)).toMatchObject([{ routeThumbnail: expect.any(String) }]);
+});
+
+it('moves the end of a manual workout with its corrected duration', async () => {
+  const { workoutId } = await addManualWorkout(diary, MANUAL_RUN);
+
+  await correctWorkout(diary, workoutId, { ...NO_CORRECTIONS, correctedDurationSec: 60 });
+
+  expect(await listWorkouts(diary)).toMatchObject([{ end: MANUAL_RUN.start + 60_000 }]);
+});
+
+it('rejects a note for a workout that no longer exists', async () => {
+  await expect(runTask(diary, updateNote, 'merged-away', 'Windy')).rejects.toThrow('merged-away');
 });
