@@ -84,18 +84,38 @@ test('shows the first rows while a large import is still running', async ({ page
   await expect(page.getByText(/Importing your history|Adding routes/)).toBeVisible();
 });
 
-test('loads older pages while scrolling', async ({ page }) => {
-  const workouts = Array.from({ length: 84 }, (_, index) =>
-    createWorkoutFixture({ start: new Date(Date.UTC(2026, 6, 6 + index, 8)).toISOString() }),
-  );
-  await openFixture(page, { workouts });
-  await refreshTimeline(page);
-  await page.mouse.move(200, 500);
+test.describe('with twelve weeks of daily runs', () => {
+  test.beforeEach(async ({ page }) => {
+    const workouts = Array.from({ length: 84 }, (_, index) =>
+      createWorkoutFixture({ start: new Date(Date.UTC(2026, 6, 6 + index, 8)).toISOString() }),
+    );
+    await openFixture(page, { workouts });
+    await refreshTimeline(page);
+    await page.mouse.move(200, 500);
+  });
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(getControl(page, '6 Jul – 12 Jul', 'heading')).toBeVisible({ timeout: 500 });
-  }).toPass();
+  async function scrollUntilVisible(page, locator) {
+    await expect(async () => {
+      await page.mouse.wheel(0, 3000);
+      await expect(locator).toBeInViewport({ timeout: 500 });
+    }).toPass();
+  }
+
+  test('loads older pages while scrolling', async ({ page }) => {
+    await scrollUntilVisible(page, getControl(page, /^Running, Mon 6 Jul/));
+
+    await expect(getControl(page, '6 Jul – 12 Jul', 'heading')).toBeVisible();
+  });
+
+  test('keeps the scroll position after a workout is opened', async ({ page }) => {
+    const oldestRow = getControl(page, /^Running, Mon 6 Jul/);
+    await scrollUntilVisible(page, oldestRow);
+
+    await oldestRow.click();
+    await tapControl(page, 'Back');
+
+    await expect(oldestRow).toBeInViewport();
+  });
 });
 
 test('filters by activity', async ({ page }) => {

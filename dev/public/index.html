@@ -27,6 +27,11 @@
       #root * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout, as on a phone. A list would otherwise lose its position. */
+      div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       /* Gives the browser's switch the shape of the phone's. */
       div:has(> input[role='switch']) {
         width: 51px !important;
