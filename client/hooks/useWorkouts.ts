@@ -17,9 +17,11 @@ import {
   type TimelinePage,
 } from '@/db/timelineRepository';
 import { updateNote } from '@/db/workoutRepository';
+import { addMonths } from '@/lib/time';
 import { correctWorkout } from '@/services/workouts/editWorkout';
 import { exportRoute } from '@/services/workouts/exportRoute';
 import { loadWorkoutDetail, type WorkoutDetail } from '@/services/workouts/loadWorkoutDetail';
+import type { LocalDate } from '@/types/time';
 import type { Corrections, WorkoutFilter, WorkoutListItem } from '@/types/workout';
 import { useAppNavigation } from './useAppNavigation';
 import {
@@ -51,6 +53,16 @@ export function useTimeline(
 
 export function useWorkoutList(filter: WorkoutFilter): UseQueryResult<WorkoutListItem[]> {
   return useDiaryQuery(['workoutList', filter], (orm) => listWorkoutItems(orm, filter));
+}
+
+export function useMonthWorkouts(
+  filter: WorkoutFilter,
+  monthStart: LocalDate,
+): UseQueryResult<WorkoutListItem[]> {
+  return useWorkoutList({
+    ...filter,
+    dateRange: { from: monthStart, until: addMonths(monthStart, 1) },
+  });
 }
 
 export function useWorkoutListItem(workoutId: string): UseQueryResult<WorkoutListItem | null> {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import styled from 'styled-components/native';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
@@ -12,7 +12,7 @@ import { GroupHeader } from '@/components/workouts/GroupHeader';
 import { WorkoutRows } from '@/components/workouts/WorkoutRows';
 import { useToday } from '@/contexts/TodayContext';
 import { useLocale } from '@/hooks/useSettings';
-import { useWorkoutList } from '@/hooks/useWorkouts';
+import { useMonthWorkouts } from '@/hooks/useWorkouts';
 import { formatDate, formatMonth } from '@/lib/format/dates';
 import { formatTotals } from '@/lib/format/quantities';
 import { sumWorkouts } from '@/lib/statistics/totals';
@@ -33,10 +33,9 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
   const [month, setMonth] = useState(getMonthStart(today));
   const [tappedDate, setTappedDate] = useState<LocalDate | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const query = useWorkoutList({
-    ...filter,
-    dateRange: { from: month, until: addMonths(month, 1) },
-  });
+  const query = useMonthWorkouts(filter, month);
+  // The first render shows only the grid.
+  const showsRows = useDeferredValue(true, false);
 
   const workouts = query.data ?? [];
   const isTapInMonth = tappedDate !== null && getMonthStart(tappedDate) === month;
@@ -77,7 +76,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
                 totals={sumWorkouts(dayWorkouts)}
               />
             )}
-            <WorkoutRows workouts={dayWorkouts} />
+            {showsRows && <WorkoutRows workouts={dayWorkouts} />}
           </>
         )}
       </QueryContent>

@@ -5,7 +5,10 @@ import { TabHeader } from '@/components/Header';
 import { MenuSheet } from '@/components/MenuSheet';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useToast } from '@/contexts/ToastContext';
+import { useToday } from '@/contexts/TodayContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useMonthWorkouts } from '@/hooks/useWorkouts';
+import { getMonthStart } from '@/lib/time';
 
 interface TimelineHeaderProps extends FilterProps {
   hasWorkouts: boolean;
@@ -22,6 +25,8 @@ export function TimelineHeader({
   const navigation = useAppNavigation();
   const showToast = useToast();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // Loading the current month here lets the calendar open complete in its first render.
+  useMonthWorkouts(filter, getMonthStart(useToday()));
 
   async function refreshWorkouts(): Promise<void> {
     const { state } = await healthImporter.importWorkouts();
