@@ -42,8 +42,8 @@ for (const [tourName, runTour] of Object.entries(TOURS)) {
     test.setTimeout(900_000);
     const faults = [];
 
-    await runTour(page, async (screenName) => {
-      await waitUntilSettled(page);
+    await runTour(page, async (screenName, { isChanging = false } = {}) => {
+      await waitUntilSettled(page, isChanging);
       const screenFaults = [
         ...(await listAxeViolations(page)),
         ...(await listSmallTargets(page)),

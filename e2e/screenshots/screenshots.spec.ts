@@ -13,17 +13,20 @@ for (const viewport of VIEWPORTS) {
     test(`captures the ${tourName} tour at ${viewport.width} points`, async ({ page }) => {
       await page.setViewportSize(viewport);
 
-      await runTour(page, async (screenName, { height = viewport.height } = {}) => {
-        await page.setViewportSize({ ...viewport, height });
-        for (const colorScheme of ['dark', 'light']) {
-          await page.emulateMedia({ colorScheme });
-          await waitUntilSettled(page);
-          await page.screenshot({
-            path: `screenshots/${viewport.width}/${colorScheme}/${screenName}.png`,
-          });
-        }
-        await page.setViewportSize(viewport);
-      });
+      await runTour(
+        page,
+        async (screenName, { height = viewport.height, isChanging = false } = {}) => {
+          await page.setViewportSize({ ...viewport, height });
+          for (const colorScheme of ['dark', 'light']) {
+            await page.emulateMedia({ colorScheme });
+            await waitUntilSettled(page, isChanging);
+            await page.screenshot({
+              path: `screenshots/${viewport.width}/${colorScheme}/${screenName}.png`,
+            });
+          }
+          await page.setViewportSize(viewport);
+        },
+      );
     });
   }
 }

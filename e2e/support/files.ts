@@ -32,3 +32,15 @@ export function readMediaHashes(page) {
     );
   });
 }
+
+export const VIDEO_PATH = require.resolve('./oneSecond.webm');
+
+/** Deletes files from the stand-in file system without the app's knowledge. */
+export function deleteStoredFiles(page, extension) {
+  return page.evaluate(async (suffix) => {
+    const cache = await caches.open('files');
+    for (const { url } of await cache.keys()) {
+      if (url.endsWith(suffix)) await cache.delete(url);
+    }
+  }, extension);
+}

@@ -21,6 +21,8 @@ async function visitOnboarding(page, inspectScreen) {
   await tapControl(page, 'Continue');
   await inspectScreen('onboarding-streak');
   await tapControl(page, 'Open my diary');
+  await page.getByText('Adding routes and heart rate').waitFor();
+  await inspectScreen('timeline-importing', { isChanging: true });
   await refreshTimeline(page);
   await expect(page.getByRole('alert')).toBeHidden();
 }

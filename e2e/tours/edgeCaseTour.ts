@@ -7,12 +7,14 @@ import {
   getControl,
   openFixture,
   openTab,
+  pickFiles,
   refreshTimeline,
   runDevAction,
   startRefresh,
   tapButtons,
   tapControl,
 } from '../support/actions';
+import { addPhotos, deleteStoredFiles, VIDEO_PATH } from '../support/files';
 
 const LONG_TAG_NAME = 'Wednesday evening hill repeats';
 const LONG_VENUE_NAME = 'Westminster Memorial Swimming and Wellness Centres';
@@ -60,7 +62,16 @@ export async function runEdgeCaseTour(page, inspectScreen) {
   await tapButtons(page, 'Back', /^Cycling, /);
   await inspectScreen('edge-workout-merged', { height: 1300 });
   await tapButtons(page, 'Back', /^Swimming, /);
-  await inspectScreen('edge-workout-removed');
+  await addPhotos(page, 1);
+  await deleteStoredFiles(page, '.png');
+  await pickFiles(page, 'Add photos or videos', VIDEO_PATH);
+  await getControl(page, 'Video 2 of 2').waitFor();
+  await inspectScreen('edge-workout-removed', { height: 1300 });
+  await tapControl(page, 'Video 2 of 2');
+  await inspectScreen('edge-viewer-video');
+  await tapControl(page, 'Previous item');
+  await inspectScreen('edge-viewer-missing-file');
+  await tapControl(page, 'Close');
   await tapControl(page, 'Back');
 
   await runDevAction(page, 'Fail the next import');

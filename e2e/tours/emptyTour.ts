@@ -13,6 +13,9 @@ export async function runEmptyTour(page, inspectScreen) {
   await inspectScreen('empty-access-denied');
   await openTab(page, 'Dashboard');
   await inspectScreen('empty-dashboard', { height: 1500 });
+  for (const title of ['Streak', 'Workout progress', 'Totals', 'Zone history', 'Tag summary'])
+    await tapButtons(page, `${title} options`, 'Hide');
+  await inspectScreen('empty-dashboard-all-hidden');
   await openTab(page, 'Venues');
   await inspectScreen('empty-venues');
   await tapButtons(page, 'Add a venue', 'Save', 'My position');

@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import { createSampleFile } from '../../dev/sampleData/recordingFiles/sampleFiles';
 import { createWorkoutFixture } from '../../dev/testing/fixtures';
 import {
@@ -45,4 +46,15 @@ export async function runFileTour(page, inspectScreen) {
   ]);
   await page.getByText('Import finished').waitFor();
   await inspectScreen('file-import-summary');
+
+  const entries = Array.from({ length: 3000 }, (_, index) => [`${index}.gpx`, gpx.slice(0, 2000)]);
+  await pickFiles(
+    page,
+    'Choose more files',
+    createFile('export.zip', zipSync(Object.fromEntries(entries))),
+  );
+  await page.getByText(/of 3,000 files/).waitFor();
+  await inspectScreen('file-import-progress', { isChanging: true });
+  await tapControl(page, 'Cancel');
+  await page.getByText('Import stopped').waitFor();
 }
