@@ -124,7 +124,7 @@ export function LinkButton({
 }: Action & { accessibilityLabel?: string }): ReactNode {
   return (
     <LinkTarget aria-label={accessibilityLabel ?? label} onPress={onPress}>
-      <Text variant="captionStrong" color="accent">
+      <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </LinkTarget>

@@ -35,7 +35,7 @@ function CardHeader({ icon, title, accessory }: CardHeaderProps): ReactNode {
         </Text>
       </Fill>
       {typeof accessory === 'string' ? (
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
           {accessory}
         </Text>
       ) : (

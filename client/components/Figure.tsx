@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import type { TextVariant } from '@/constants/theme';
-import { useIsCompact } from '@/hooks/useLayout';
+import { useHasLargeText, useIsCompact } from '@/hooks/useLayout';
 import { joinQuantity, type Quantity } from '@/lib/format/quantities';
 import type { LabelledQuantity } from '@/lib/format/workoutFigures';
 import { WrappingRow } from './Layout';
@@ -15,7 +15,7 @@ export function Figure({
   align,
 }: Quantity & Pick<TextProps, 'variant' | 'align'>): ReactNode {
   return (
-    <Text variant={variant} align={align} numberOfLines={1}>
+    <Text variant={variant} align={align} numberOfLines={1} adjustsFontSizeToFit>
       {value}
       {unit !== undefined && (
         <Text
@@ -27,9 +27,9 @@ export function Figure({
   );
 }
 
-// A cell is a third of the row, and moves to the next line rather than wrap its figure.
-const Cell = styled.View<{ $isLast: boolean }>`
-  min-width: ${({ $isLast }) => ($isLast ? 0 : 33)}%;
+// A cell moves to the next line rather than wrap its figure.
+const Cell = styled.View<{ $isLast: boolean; $widthPercent: number }>`
+  min-width: ${({ $isLast, $widthPercent }) => ($isLast ? 0 : $widthPercent)}%;
   padding-right: ${({ $isLast }) => ($isLast ? 0 : 8)}px;
 `;
 
@@ -41,6 +41,7 @@ interface FigureRowProps {
 /** Up to three figures over their labels. */
 export function FigureRow({ figures, variant }: FigureRowProps): ReactNode {
   const isCompact = useIsCompact();
+  const widthPercent = useHasLargeText() ? 50 : 33;
   const defaultVariant = isCompact ? 'figure' : 'title';
   return (
     <WrappingRow $rowGap={12}>
@@ -50,6 +51,7 @@ export function FigureRow({ figures, variant }: FigureRowProps): ReactNode {
           accessible
           role="group"
           aria-label={`${label}: ${joinQuantity(quantity)}`}
+          $widthPercent={widthPercent}
           $isLast={index === figures.length - 1}
         >
           <Figure {...quantity} variant={variant ?? defaultVariant} />

@@ -4,6 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Size } from '@/lib/route/projection';
 
 const COMPACT_WIDTH = 360;
+const LARGE_FONT_SCALE = 1.3;
 
 /** Returns a view's size, null until its first layout, and the handler for its `onLayout`. */
 export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {
@@ -20,4 +21,9 @@ export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => v
 export function useIsCompact(): boolean {
   const { fontScale } = useWindowDimensions();
   return useSafeAreaFrame().width / fontScale < COMPACT_WIDTH;
+}
+
+/** True when text is too large for the layouts that put several figures side by side. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 }

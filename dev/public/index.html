@@ -63,22 +63,28 @@
         display: none;
       }
       @media (min-width: 900px) {
-        body {
-          display: grid;
-          grid-template-columns: 1fr 390px 1fr;
-          align-items: center;
-          gap: 32px;
+        /* The app takes its width from the root element. */
+        html {
+          width: 390px;
+          margin: auto;
           background: #3d4842;
         }
+        body {
+          display: grid;
+          align-items: center;
+          background: none;
+        }
         #root {
-          grid-column: 2;
           height: min(844px, 100vh - 32px);
           border-radius: 32px;
           background: #1b3a27;
         }
         aside {
           display: block;
-          max-width: 240px;
+          position: fixed;
+          top: 20vh;
+          left: calc(50vw + 227px);
+          max-width: 210px;
         }
         aside h2 {
           font-size: 14px;

@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { GroupHeader } from '@/components/workouts/GroupHeader';
 import { WorkoutRows } from '@/components/workouts/WorkoutRows';
 import { useToday } from '@/contexts/TodayContext';
+import { useHasLargeText } from '@/hooks/useLayout';
 import { useLocale } from '@/hooks/useSettings';
 import { useMonthWorkouts } from '@/hooks/useWorkouts';
 import { formatDate, formatMonth } from '@/lib/format/dates';
@@ -30,6 +31,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
   const { filter } = route.params;
   const locale = useLocale();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const [month, setMonth] = useState(getMonthStart(today));
   const [tappedDate, setTappedDate] = useState<LocalDate | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -50,7 +52,11 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
         onPrevious={() => setMonth(addMonths(month, -1))}
         onNext={month < getMonthStart(today) ? () => setMonth(addMonths(month, 1)) : undefined}
       >
-        <Chip kind="menu" label={formatMonth(month)} onPress={() => setIsPickerOpen(true)} />
+        <Chip
+          kind="menu"
+          label={formatMonth(month, hasLargeText ? 'short' : 'long')}
+          onPress={() => setIsPickerOpen(true)}
+        />
       </PageStepper>
       <QueryContent query={query} skeletonHeights={[336, 28, 96]}>
         {() => (

@@ -44,7 +44,7 @@ export function SelectionHeader({
     <HeaderBar>
       <IconButton icon="x" label="Stop selecting" onPress={endSelection} />
       <Fill>
-        <Text role="heading" variant="smallStrong">
+        <Text role="heading" variant="smallStrong" maxFontSizeMultiplier={1.3}>
           {formatNumber(selectedIds.length, locale)} selected
         </Text>
       </Fill>

@@ -53,7 +53,7 @@ export function LocationFields({ otherVenues }: { otherVenues: Venue[] }): React
         label="Location"
         hint={isPinMissing ? undefined : 'Tap the map to drop the pin.'}
         errorMessage={
-          isPinMissing ? 'Tap the map to drop a pin, or use one of the ways below.' : undefined
+          isPinMissing ? 'Tap the map to drop a pin, or type its coordinates.' : undefined
         }
       >
         <PinMap

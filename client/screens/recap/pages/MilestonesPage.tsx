@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AchievementGrid } from '@/components/AchievementGrid';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
+import { useHasLargeText } from '@/hooks/useLayout';
 import { useLocale } from '@/hooks/useSettings';
 import { formatDate } from '@/lib/format/dates';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
@@ -21,6 +22,7 @@ export function MilestonesPage({
   recap: { milestones, totals, isCurrentYear },
 }: RecapPageProps): ReactNode {
   const locale = useLocale();
+  const hasLargeText = useHasLargeText();
   if (milestones.length === 0) {
     const [firstThreshold] = MILESTONE_THRESHOLDS.workoutCount;
     const remainingLabel = formatCount(
@@ -54,7 +56,7 @@ export function MilestonesPage({
   return (
     <AchievementGrid
       achievements={achievements}
-      isDense={milestones.length > MAX_LARGE_CARD_COUNT}
+      isDense={milestones.length > MAX_LARGE_CARD_COUNT && !hasLargeText}
       fill="surfaceRaised"
     />
   );
