@@ -54,6 +54,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
       >
         <Chip
           kind="menu"
+          accessibilityLabel={formatMonth(month)}
           label={formatMonth(month, hasLargeText ? 'short' : 'long')}
           onPress={() => setIsPickerOpen(true)}
         />
