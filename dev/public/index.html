@@ -50,6 +50,14 @@
       div:has(> input[role='switch']:checked) > div:nth-child(2) {
         margin-left: -29px !important;
       }
+      div:has(> input[role='switch']:disabled) {
+        opacity: 0.4;
+      }
+      @media (prefers-color-scheme: dark) {
+        div:has(> input[role='switch']) > div:nth-child(2) {
+          background: #0a1612 !important;
+        }
+      }
       #status {
         position: fixed;
         inset: 0;

@@ -91,7 +91,7 @@ async function addVenues(orm: Orm, demoWorkouts: DemoWorkout[]): Promise<void> {
     scheduleStart: '06:00',
     scheduleEnd: '22:00',
   });
-  await insertPause(orm, gymId, { days: [0], start: '18:00', end: '20:00' });
+  await insertPause(orm, gymId, { days: [0], start: '12:00', end: '14:00' });
   await updateVenueAutomation(orm, trackId, { autoCheckIn: true });
 
   for (const { id, kind } of demoWorkouts) {

@@ -25,6 +25,7 @@ export function AutoCheckInCard({ venue }: { venue: Venue }): ReactNode {
 
   const isBlocked = access === 'denied' || access === 'approximate';
   const isOn = venue.autoCheckIn && access !== undefined && hasPreciseLocation(access);
+  const offLabel = isBlocked ? 'Off · needs location' : 'Off';
 
   function handleToggle(shouldBeOn: boolean): void {
     if (!shouldBeOn || access === 'always') {
@@ -49,7 +50,7 @@ export function AutoCheckInCard({ venue }: { venue: Venue }): ReactNode {
       onValueChange={handleToggle}
       hitSlop={12}
       trackColor={{ false: colors.textMuted, true: colors.accent }}
-      thumbColor={colors.onScrim}
+      thumbColor={colors.onAccent}
     />
   );
   return (
@@ -58,7 +59,7 @@ export function AutoCheckInCard({ venue }: { venue: Venue }): ReactNode {
         <ListRow
           icon="radio"
           title="Auto check-in"
-          subtitle={isOn ? `On for workouts that start within ${venue.radiusM} m` : 'Off'}
+          subtitle={isOn ? `On for workouts that start within ${venue.radiusM} m` : offLabel}
           trailing={toggle}
         />
       </ListCard>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
+import { Card, Highlight } from '@/components/Card';
 import { StackHeader } from '@/components/Header';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { VenueVisitRow } from '@/components/VenueVisitRow';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { deleteVenue } from '@/db/venueRepository';
 import { useLocale } from '@/hooks/useSettings';
@@ -44,6 +46,11 @@ export function VenueScreen({ navigation, route }: ScreenProps<'Venue'>): ReactN
         {() =>
           venue && (
             <>
+              <Highlight>
+                <Card>
+                  <VenueVisitRow venue={venue} />
+                </Card>
+              </Highlight>
               <AutoCheckInCard venue={venue} />
               <PastMatchesNotice venueId={venueId} />
               <ScheduleCard venue={venue} />

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { Field } from '@/components/forms/Field';
-import { FormInput, TextField } from '@/components/forms/TextField';
+import { Field, FieldError } from '@/components/forms/Field';
+import { FormInput } from '@/components/forms/TextField';
 import { Fill, Row } from '@/components/Layout';
 import { VENUE_RADIUS_RANGE_M } from '@/constants/limits';
 import { SIZE } from '@/constants/theme';
@@ -26,6 +26,10 @@ const COORDINATE_KEYBOARD = Platform.select({
   ios: 'numbers-and-punctuation',
   default: 'numeric',
 } as const);
+const COORDINATE_FIELDS = [
+  { name: 'lat', label: 'Latitude' },
+  { name: 'lon', label: 'Longitude' },
+] as const;
 const SLIDER_STYLE = { flex: 1.6, height: SIZE.touchTarget };
 
 export function LocationFields({ otherVenues }: { otherVenues: Venue[] }): ReactNode {
@@ -49,19 +53,16 @@ export function LocationFields({ otherVenues }: { otherVenues: Venue[] }): React
 
   return (
     <>
-      <Field
-        label="Location"
-        hint={isPinMissing ? undefined : 'Tap the map to drop the pin.'}
-        errorMessage={
-          isPinMissing ? 'Tap the map to drop a pin, or type its coordinates.' : undefined
-        }
-      >
+      <Field label="Location">
         <PinMap
           pin={coordinateFormSchema.safeParse({ lat, lon }).data}
           radiusM={radiusM}
           otherVenues={otherVenues}
           onPress={movePin}
         />
+        {isPinMissing && (
+          <FieldError message="Tap the map to drop a pin, or type its coordinates." />
+        )}
         <PositionShortcuts onChange={movePin} />
       </Field>
       <Field label="Radius" errorMessage={errors.radiusM?.message}>
@@ -90,24 +91,25 @@ export function LocationFields({ otherVenues }: { otherVenues: Venue[] }): React
           </Fill>
         </Row>
       </Field>
-      <Row $gap={8} $align="flex-start">
-        <Fill>
-          <TextField
-            control={control}
-            name="lat"
-            label="Latitude"
-            keyboardType={COORDINATE_KEYBOARD}
-          />
-        </Fill>
-        <Fill>
-          <TextField
-            control={control}
-            name="lon"
-            label="Longitude"
-            keyboardType={COORDINATE_KEYBOARD}
-          />
-        </Fill>
-      </Row>
+      <Field
+        label="Coordinates"
+        errorMessage={isPinMissing ? undefined : (errors.lat ?? errors.lon)?.message}
+      >
+        <Row $gap={8}>
+          {COORDINATE_FIELDS.map(({ name, label }) => (
+            <Fill key={name}>
+              <FormInput
+                aria-label={label}
+                placeholder={label}
+                control={control}
+                name={name}
+                keyboardType={COORDINATE_KEYBOARD}
+                hasError={!isPinMissing && errors[name] !== undefined}
+              />
+            </Fill>
+          ))}
+        </Row>
+      </Field>
     </>
   );
 }

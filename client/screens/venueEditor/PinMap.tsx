@@ -1,7 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import styled from 'styled-components/native';
+import { Icon } from '@/components/Icon';
+import { CenteredOverlay } from '@/components/Layout';
 import { MapFrame, MapView } from '@/components/map/MapView';
 import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
 import { calculateDistanceM } from '@/lib/geo';
 import { type Bounds, createBoundsAround } from '@/lib/route/projection';
 import type { MapMarker } from '@/platform/map/types';
@@ -23,6 +26,11 @@ interface PinMapProps {
 
 const Frame = styled(MapFrame)`
   height: ${MAP_HEIGHT}px;
+`;
+
+const Prompt = styled(CenteredOverlay)`
+  gap: 8px;
+  pointer-events: none;
 `;
 
 /** Shows the user's own routes and venues for orientation, because there may be no tiles. */
@@ -63,6 +71,12 @@ export function PinMap({ pin, radiusM, otherVenues, onPress }: PinMapProps): Rea
         circle={pin && { center: pin, radiusM }}
         onPress={handlePress}
       />
+      {!pin && (
+        <Prompt>
+          <Icon name="map-pin" size={28} color="accent" />
+          <Text variant="smallStrong">Tap to drop the pin</Text>
+        </Prompt>
+      )}
     </Frame>
   );
 }

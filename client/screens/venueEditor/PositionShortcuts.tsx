@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { Chip } from '@/components/Chip';
-import { FieldError } from '@/components/forms/Field';
-import { Row, WrappingRow } from '@/components/Layout';
+import { WrappingRow } from '@/components/Layout';
 import { MenuSheet } from '@/components/MenuSheet';
+import { Notice } from '@/components/Notice';
 import { WorkoutThumbnail } from '@/components/workouts/WorkoutThumbnail';
 import { useToday } from '@/contexts/TodayContext';
 import { useDeviceAction } from '@/hooks/useDiaryQuery';
@@ -43,6 +43,7 @@ export function PositionShortcuts({
     return null;
   }, POSITION_PROBLEMS.unavailable);
   const problem = positionRequest.data;
+  const isAccessProblem = problem === 'denied' || problem === 'approximate';
 
   const workoutItems = routes.map(({ workout, start }) => ({
     title: formatDate(workout.localDate, locale, { hasWeekday: true, today }),
@@ -62,11 +63,13 @@ export function PositionShortcuts({
           <Chip icon="flag" label="A workout’s start" onPress={() => setIsChoosingWorkout(true)} />
         )}
       </WrappingRow>
-      {problem && <FieldError message={POSITION_PROBLEMS[problem]} />}
-      {(problem === 'denied' || problem === 'approximate') && (
-        <Row>
-          <Chip icon="external-link" label="Open settings" onPress={openSettings} />
-        </Row>
+      {problem && (
+        <Notice
+          icon="crosshair"
+          title="No position"
+          message={POSITION_PROBLEMS[problem]}
+          actions={isAccessProblem ? [{ label: 'Open settings', onPress: openSettings }] : []}
+        />
       )}
       {isChoosingWorkout && (
         <MenuSheet

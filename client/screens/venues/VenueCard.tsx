@@ -1,26 +1,21 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/Figure';
 import { Icon, IconCircle, type IconName } from '@/components/Icon';
 import { IconLabel } from '@/components/IconLabel';
-import { Column, Divider, Fill, Row, WrappingRow } from '@/components/Layout';
+import { Divider, Fill, Row } from '@/components/Layout';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
-import { useToast } from '@/contexts/ToastContext';
-import { useCurrentTime, useToday } from '@/contexts/TodayContext';
+import { VenueVisitRow } from '@/components/VenueVisitRow';
+import { useCurrentTime } from '@/contexts/TodayContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDiaryMutation } from '@/hooks/useDiaryQuery';
 import { useLocale } from '@/hooks/useSettings';
 import type { VenueListItem } from '@/hooks/useVenues';
 import { findActivePause, getSchedule } from '@/lib/checkIns/windows';
-import { formatLocalTime, formatRecentDate } from '@/lib/format/dates';
-import { formatNumber, pluralizeNoun } from '@/lib/format/numbers';
+import { formatLocalTime } from '@/lib/format/dates';
 import { formatWindow } from '@/lib/format/schedules';
 import { getDeviceUtcOffsetSec } from '@/lib/time';
 import { hasPreciseLocation } from '@/platform/location/hasPreciseLocation';
 import type { LocationAccess } from '@/platform/location/types';
-import { addManualCheckIn } from '@/services/checkIns/manualCheckIns';
 
 interface VenueCardProps {
   venue: VenueListItem;
@@ -48,18 +43,9 @@ function useAutomationStatus({ venue, locationAccess }: VenueCardProps): {
 }
 
 export function VenueCard(props: VenueCardProps): ReactNode {
-  const { id, name, checkInCount, lastVisitDate } = props.venue;
+  const { id, name } = props.venue;
   const navigation = useAppNavigation();
-  const locale = useLocale();
-  const today = useToday();
-  const showToast = useToast();
   const status = useAutomationStatus(props);
-  const checkIn = useDiaryMutation(async (diary) => {
-    const outcome = await addManualCheckIn(diary, id);
-    showToast(
-      outcome === 'added' ? `Checked in at ${name}.` : `You’re already checked in at ${name}.`,
-    );
-  });
 
   return (
     <Card>
@@ -79,26 +65,7 @@ export function VenueCard(props: VenueCardProps): ReactNode {
         </Row>
       </SpringPressable>
       <Divider />
-      <WrappingRow $justify="space-between" $rowGap={8}>
-        <Column accessible>
-          <Figure
-            value={formatNumber(checkInCount, locale)}
-            unit={pluralizeNoun(checkInCount, 'check-in')}
-          />
-          <Text variant="caption" color="textMuted">
-            {lastVisitDate
-              ? `Last ${formatRecentDate(lastVisitDate, today, locale)}`
-              : 'No visits yet'}
-          </Text>
-        </Column>
-        <Button
-          isSmall
-          icon="check"
-          label="Check in"
-          accessibilityLabel={`Check in at ${name}`}
-          onPress={checkIn.mutate}
-        />
-      </WrappingRow>
+      <VenueVisitRow venue={props.venue} />
     </Card>
   );
 }
