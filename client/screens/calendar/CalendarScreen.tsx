@@ -1,10 +1,11 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import styled from 'styled-components/native';
+import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { FilterBadges } from '@/components/filters/FilterBadges';
 import { StackHeader } from '@/components/Header';
-import { PageStepper } from '@/components/PageStepper';
+import { Fill, Row } from '@/components/Layout';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -47,18 +48,27 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
   return (
     <Screen header={<StackHeader title="Calendar" />}>
       <FilterBadges filter={filter} />
-      <PageStepper
-        unitName="month"
-        onPrevious={() => setMonth(addMonths(month, -1))}
-        onNext={month < getMonthStart(today) ? () => setMonth(addMonths(month, 1)) : undefined}
-      >
-        <Chip
-          kind="menu"
-          accessibilityLabel={formatMonth(month)}
-          label={formatMonth(month, hasLargeText ? 'short' : 'long')}
-          onPress={() => setIsPickerOpen(true)}
+      <Row $gap={8}>
+        <Fill $align="flex-start">
+          <Chip
+            kind="menu"
+            accessibilityLabel={formatMonth(month)}
+            label={formatMonth(month, hasLargeText ? 'short' : 'long')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </Fill>
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          onPress={() => setMonth(addMonths(month, -1))}
         />
-      </PageStepper>
+        <IconButton
+          icon="chevron-right"
+          label="Next month"
+          isDisabled={month >= getMonthStart(today)}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </Row>
       <QueryContent query={query} skeletonHeights={[336, 28, 96]}>
         {() => (
           <>

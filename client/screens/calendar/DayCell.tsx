@@ -5,7 +5,7 @@ import { ActivityIcon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { ACTIVITIES } from '@/constants/activities';
-import { RADIUS } from '@/constants/theme';
+import { type ColorName, RADIUS } from '@/constants/theme';
 import { useToday } from '@/contexts/TodayContext';
 import { useLocale } from '@/hooks/useSettings';
 import { formatDate } from '@/lib/format/dates';
@@ -23,13 +23,13 @@ interface DayCellProps {
 
 const MAX_ICON_COUNT = 2;
 
-const Day = styled.Pressable<{ $isSelected: boolean; $isToday: boolean }>`
-  min-height: 50px;
+const Day = styled.Pressable<{ $fill: ColorName; $isToday: boolean }>`
+  min-height: 52px;
   align-items: center;
   padding: 4px 0;
   border-radius: ${RADIUS.input}px;
-  border: 1.5px solid ${({ theme, $isToday }) => ($isToday ? theme.colors.accent : 'transparent')};
-  background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'accent' : 'surface']};
+  border: 2px solid ${({ theme, $isToday }) => theme.colors[$isToday ? 'accent' : 'surface']};
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;
 
 export function DayCell({ date, workouts = [], isSelected, onSelect }: DayCellProps): ReactNode {
@@ -38,6 +38,7 @@ export function DayCell({ date, workouts = [], isSelected, onSelect }: DayCellPr
   const activityLabels = workouts.map(({ activityType }) => ACTIVITIES[activityType].label);
   const isOverflowing = workouts.length > MAX_ICON_COUNT;
   const unselectedColor = workouts.length > 0 ? 'text' : 'textMuted';
+  const unselectedFill = workouts.length > 0 ? 'surfaceRaised' : 'surface';
   const color = isSelected ? 'onAccent' : unselectedColor;
 
   function handlePress(): void {
@@ -51,7 +52,7 @@ export function DayCell({ date, workouts = [], isSelected, onSelect }: DayCellPr
       aria-checked={isSelected}
       aria-label={`${formatDate(date, locale, { length: 'long', today })}: ${activityLabels.join(', ') || 'no workouts'}`}
       onPress={handlePress}
-      $isSelected={isSelected}
+      $fill={isSelected ? 'accent' : unselectedFill}
       $isToday={date === today}
     >
       <Text

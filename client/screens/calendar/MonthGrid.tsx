@@ -19,7 +19,7 @@ interface MonthGridProps {
 export function MonthGrid({ month, workouts, selectedDate, onSelect }: MonthGridProps): ReactNode {
   const workoutsByDate = groupBy(workouts.toReversed(), ({ localDate }) => localDate);
   return (
-    <Column role="radiogroup" aria-label="Days" $gap={2}>
+    <Column role="radiogroup" aria-label="Days">
       <Row aria-hidden>
         {WEEKDAY_NAMES.map((name) => (
           <Fill key={name}>

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import styled from 'styled-components/native';
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/forms/Field';
 import { WrappingRow } from '@/components/Layout';
@@ -15,6 +16,15 @@ interface MonthPickerSheetProps {
   onClose: () => void;
 }
 
+const Grid = styled(WrappingRow)`
+  margin: 0 -4px;
+`;
+
+const Cell = styled.View`
+  min-width: 33.3%;
+  padding: 0 4px;
+`;
+
 export function MonthPickerSheet({ month, onChange, onClose }: MonthPickerSheetProps): ReactNode {
   const today = useToday();
   const firstDate = useFirstWorkoutDate().data ?? today;
@@ -30,30 +40,33 @@ export function MonthPickerSheet({ month, onChange, onClose }: MonthPickerSheetP
   return (
     <Sheet title="Go to" onClose={onClose}>
       <Field label="Year">
-        <WrappingRow $gap={8}>
+        <Grid>
           {years.map((year) => (
-            <Chip
-              key={year}
-              kind="toggle"
-              label={String(year)}
-              isSelected={year === selectedYear}
-              onPress={() => setSelectedYear(year)}
-            />
+            <Cell key={year}>
+              <Chip
+                kind="toggle"
+                label={String(year)}
+                isSelected={year === selectedYear}
+                onPress={() => setSelectedYear(year)}
+              />
+            </Cell>
           ))}
-        </WrappingRow>
+        </Grid>
       </Field>
       <Field label="Month">
-        <WrappingRow $gap={8}>
+        <Grid>
           {months.map((monthStart) => (
-            <Chip
-              key={monthStart}
-              kind="toggle"
-              label={formatMonthName(monthStart, 'long')}
-              isSelected={monthStart === month}
-              onPress={() => selectMonth(monthStart)}
-            />
+            <Cell key={monthStart}>
+              <Chip
+                label={formatMonthName(monthStart, 'short')}
+                kind="toggle"
+                accessibilityLabel={formatMonthName(monthStart, 'long')}
+                isSelected={monthStart === month}
+                onPress={() => selectMonth(monthStart)}
+              />
+            </Cell>
           ))}
-        </WrappingRow>
+        </Grid>
       </Field>
     </Sheet>
   );

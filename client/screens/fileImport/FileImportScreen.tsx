@@ -5,16 +5,14 @@ import { ListCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { StackHeader } from '@/components/Header';
 import { ListRow } from '@/components/ListRow';
-import { ProgressBar } from '@/components/Progress';
 import { Screen } from '@/components/Screen';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useOpenTimeline } from '@/hooks/useAppNavigation';
 import { useDeviceAction, useDiaryMutation } from '@/hooks/useDiaryQuery';
-import { useLocale } from '@/hooks/useSettings';
-import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { EMPTY_FILTER } from '@/lib/workoutFilter';
 import type { PickedDocument } from '@/platform/files/types';
 import { importFiles } from '@/services/fileImport/importFiles';
+import { ImportProgress } from './ImportProgress';
 import { ImportSummary } from './ImportSummary';
 
 interface ImportRequest {
@@ -23,7 +21,6 @@ interface ImportRequest {
 }
 
 export function FileImportScreen(): ReactNode {
-  const locale = useLocale();
   const openTimeline = useOpenTimeline();
   const requestConfirmation = useConfirmation();
   const [{ completedCount, totalCount }, setProgress] = useState({
@@ -58,12 +55,7 @@ export function FileImportScreen(): ReactNode {
         header={header}
         footer={<Button variant="outline" label="Cancel" onPress={cancelImport} />}
       >
-        <EmptyState
-          icon="download"
-          title="Importing"
-          message={`${formatNumber(completedCount, locale)} of ${formatCount(totalCount, 'file', locale)}. Keep Laurel open.`}
-        />
-        <ProgressBar label="Import progress" fraction={completedCount / totalCount} />
+        <ImportProgress completedCount={completedCount} totalCount={totalCount} />
       </Screen>
     );
   }

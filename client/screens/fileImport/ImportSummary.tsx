@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Highlight, TitledCard } from '@/components/Card';
-import { FigureRow } from '@/components/Figure';
-import { Divider } from '@/components/Layout';
+import { Figure, FigureRow } from '@/components/Figure';
+import { IconLabel } from '@/components/IconLabel';
+import { Column, Divider } from '@/components/Layout';
 import { Notice, type NoticeProps } from '@/components/Notice';
 import { ListCell } from '@/components/Screen';
 import { useLocale } from '@/hooks/useSettings';
-import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { formatCount, formatNumber, pluralizeNoun } from '@/lib/format/numbers';
 import type { LabelledQuantity } from '@/lib/format/workoutFigures';
 import type { FileResult } from '@/services/fileImport/importFiles';
 import type { StoreResult } from '@/services/recordings/storeRecording';
@@ -56,6 +57,8 @@ export function ImportSummary({
   });
   const countOutcomes = (outcome: StoreResult['outcome']): number =>
     outcomes.filter((other) => other === outcome).length;
+  const addedCount = countOutcomes('added');
+  const recoveredCount = readResults.filter(({ isRecovered }) => isRecovered).length;
 
   const summary = (
     <ListCell>
@@ -65,24 +68,28 @@ export function ImportSummary({
           title={isComplete ? 'Import finished' : 'Import stopped'}
           accessory={formatCount(results.length, 'file', locale)}
         >
+          <Column accessible role="group" aria-label={`Added: ${addedCount}`}>
+            <Figure
+              variant="hero"
+              value={formatNumber(addedCount, locale)}
+              unit={`${pluralizeNoun(addedCount, 'workout')} added`}
+            />
+          </Column>
+          <Divider />
           <FigureRow
+            variant="figure"
             figures={[
-              createFigure('Added', countOutcomes('added')),
               createFigure('Merged', countOutcomes('merged')),
+              createFigure('Refused', results.length - readResults.length),
               createFigure('Already there', countOutcomes('alreadyStored')),
             ]}
           />
-          <Divider />
-          <FigureRow
-            variant="bodyStrong"
-            figures={[
-              createFigure('Refused', results.length - readResults.length),
-              createFigure(
-                'Partly recovered',
-                readResults.filter(({ isRecovered }) => isRecovered).length,
-              ),
-            ]}
-          />
+          {recoveredCount > 0 && (
+            <IconLabel
+              icon="alert-circle"
+              label={`Includes ${formatCount(recoveredCount, 'partly recovered file', locale)}`}
+            />
+          )}
         </TitledCard>
       </Highlight>
     </ListCell>

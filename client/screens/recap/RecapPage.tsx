@@ -16,6 +16,7 @@ const Container = styled.View`
 
 const Body = styled(Column)`
   flex-grow: 1;
+  padding-top: 8px;
 `;
 
 interface RecapPageFrameProps {

@@ -55,15 +55,20 @@ function RoutePicture({ route, size }: { route: RouteShape; size: number }): Rea
   );
 }
 
-/** A stopwatch face whose minute marks fill up to the workout's duration. */
+const MARK_COUNT = 60;
+
+/** A dial of whole hours, whose marks fill up to the workout's duration. */
 function StopwatchPicture({ workout, size }: { workout: RecapWorkout; size: number }): ReactNode {
-  const marks = Array.from({ length: 60 }, (_, minute): RadialBar => ({
-    fraction: minute % 5 === 4 ? 1 : 0.5,
-    color: minute < workout.durationSec / 60 ? 'accent' : 'border',
+  const minutes = workout.durationSec / 60;
+  const dialMinutes = (Math.floor(minutes / 60) + 1) * 60;
+  const marks = Array.from({ length: MARK_COUNT }, (_, index): RadialBar => ({
+    fraction: index % 5 === 4 ? 1 : 0.5,
+    color: index / MARK_COUNT < minutes / dialMinutes ? 'accent' : 'border',
   }));
+  const labels = [1, 0.25, 0.5, 0.75].map((fraction) => String(fraction * dialMinutes));
   return (
     <Picture summary="A stopwatch">
-      <RadialBars size={size} bars={marks} barWidth={1.4} labels={['60', '15', '30', '45']}>
+      <RadialBars size={size} bars={marks} barWidth={1.4} labels={labels}>
         <ActivityIcon activityType={workout.activityType} size={size * 0.24} color="text" />
       </RadialBars>
     </Picture>

@@ -40,7 +40,7 @@ export function TotalsPage({ recap, pictureSize }: RecapPageProps): ReactNode {
           <PictureFigure
             value={count}
             unit={pluralizeNoun(totals.workoutCount, 'workout')}
-            fontSize={wreathSize * (count.length > 3 ? 0.16 : 0.22)}
+            fontSize={wreathSize * Math.min(0.24, 0.58 / count.length)}
           />
         </Wreath>
       </Picture>
