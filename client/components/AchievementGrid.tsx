@@ -29,7 +29,7 @@ const Face = styled.View<{ $isDense: boolean; $fill: ColorName }>`
   flex-direction: ${({ $isDense }) => ($isDense ? 'row' : 'column')};
   align-items: center;
   gap: 2px;
-  padding: 14px 4px;
+  padding: ${({ $isDense }) => ($isDense ? 8 : 14)}px 4px;
   border-radius: ${RADIUS.row}px;
   background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;

@@ -25,6 +25,7 @@ const TouchTarget = styled(SpringPressable)`
 const Pill = styled.View<{ $isSelected: boolean; $isDashed: boolean }>`
   flex-direction: row;
   align-items: center;
+  justify-content: center;
   gap: 6px;
   min-height: 36px;
   padding: 2px 14px;
@@ -56,7 +57,7 @@ export function Chip({
       <Pill $isSelected={isSelected} $isDashed={kind === 'add'}>
         {isToggle && isSelected ? <Icon name="check" size={14} color={color} /> : leading}
         {icon && <Icon name={icon} size={14} color={color} />}
-        <ShrinkingText variant="smallStrong" color={color} numberOfLines={1}>
+        <ShrinkingText variant="smallStrong" color={color} numberOfLines={2}>
           {label}
         </ShrinkingText>
         {kind === 'menu' && <Icon name="chevron-down" size={16} color={color} />}

@@ -41,7 +41,7 @@ export function EmptyState({
           )}
         </Wreath>
       </IconCircle>
-      <Column $gap={8}>
+      <Column $gap={8} style={{ maxWidth: 300 }}>
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import type { TextVariant } from '@/constants/theme';
 import { useHasLargeText, useIsCompact } from '@/hooks/useLayout';
+import { sumBy } from '@/lib/collections';
 import { joinQuantity, type Quantity } from '@/lib/format/quantities';
 import type { LabelledQuantity } from '@/lib/format/workoutFigures';
 import { WrappingRow } from './Layout';
@@ -33,6 +34,10 @@ const Cell = styled.View<{ $isLast: boolean; $widthPercent: number }>`
   padding-right: ${({ $isLast }) => ($isLast ? 0 : 8)}px;
 `;
 
+// A narrow screen and a long row each take the figures one size down. A unit is half as wide.
+const VARIANTS_BY_SIZE = ['title', 'figure', 'bodyStrong'] as const;
+const MAX_ROW_CHARACTER_COUNT = 18;
+
 interface FigureRowProps {
   figures: LabelledQuantity[];
   variant?: TextVariant;
@@ -42,7 +47,8 @@ interface FigureRowProps {
 export function FigureRow({ figures, variant }: FigureRowProps): ReactNode {
   const isCompact = useIsCompact();
   const widthPercent = useHasLargeText() ? 50 : 33;
-  const defaultVariant = isCompact ? 'figure' : 'title';
+  const characterCount = sumBy(figures, ({ value, unit = '' }) => value.length + unit.length / 2);
+  const sizeIndex = Number(isCompact) + Number(characterCount > MAX_ROW_CHARACTER_COUNT);
   return (
     <WrappingRow $rowGap={12}>
       {figures.map(({ label, shortLabel = label, ...quantity }, index) => (
@@ -54,7 +60,7 @@ export function FigureRow({ figures, variant }: FigureRowProps): ReactNode {
           $widthPercent={widthPercent}
           $isLast={index === figures.length - 1}
         >
-          <Figure {...quantity} variant={variant ?? defaultVariant} />
+          <Figure {...quantity} variant={variant ?? VARIANTS_BY_SIZE[sizeIndex]} />
           <Text variant="caption" color="textMuted">
             {isCompact ? shortLabel : label}
           </Text>

@@ -9,7 +9,7 @@ import { Text } from './Text';
 
 export const HeaderBar = styled(Row)`
   gap: 8px;
-  min-height: ${SIZE.touchTarget + 20}px;
+  min-height: ${SIZE.header}px;
   padding: 12px ${SPACING.gutter}px 8px;
 `;
 

@@ -127,4 +127,4 @@ export const SPACING = { gutter: 16, cardPadding: 20, cardGap: 12 } as const;
 
 export const RADIUS = { card: 24, row: 20, input: 14, full: 999 } as const;
 
-export const SIZE = { button: 52, input: 48, touchTarget: 44 } as const;
+export const SIZE = { header: 64, button: 52, input: 48, touchTarget: 44 } as const;

@@ -20,9 +20,13 @@ function toTagColumns({
   return { name: name.trim(), foldedName: foldCase(name), searchName: foldForSearch(name), color };
 }
 
-export function listTags(orm: Orm): Promise<Tag[]> {
+/** Sorts "Block 2" before "Block 19". */
+const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
+
+export async function listTags(orm: Orm): Promise<Tag[]> {
   const { id, name, color, createdAt } = tags;
-  return orm.select({ id, name, color, createdAt }).from(tags).orderBy(tags.searchName);
+  const rows = await orm.select({ id, name, color, createdAt }).from(tags).orderBy(tags.searchName);
+  return rows.sort((a, b) => NAME_COLLATOR.compare(a.name, b.name));
 }
 
 /** Counts the workouts that have each tag, among `workoutIds` or else among all. */

@@ -3,12 +3,17 @@ import type { Point, Size } from './route/projection';
 
 export interface Rectangle extends Point, Size {}
 
+export interface PointLabel extends Rectangle {
+  /** True when no nearby position was clear of the line, so that the label needs a background. */
+  coversLine: boolean;
+}
+
 export interface LabelAnchor extends Point {
   labelWidth: number;
 }
 
 const POINT_GAP = 6;
-const LINE_SAMPLE_FRACTIONS = [0.2, 0.4, 0.6, 0.8, 1];
+const LINE_SAMPLE_FRACTIONS = Array.from({ length: 16 }, (_, index) => (index + 1) / 16);
 
 /** An upper bound for the chart typeface, whose widest digit is 7.5 points. */
 export function estimateLabelWidth(text: string): number {
@@ -56,8 +61,8 @@ export function positionPointLabels(
   anchors: readonly (LabelAnchor | null)[],
   labelHeight: number,
   chart: Size,
-): (Rectangle | null)[] {
-  const labels: (Rectangle | null)[] = [];
+): (PointLabel | null)[] {
+  const labels: (PointLabel | null)[] = [];
   for (const [index, anchor] of anchors.entries()) {
     if (!anchor) {
       labels.push(null);
@@ -70,7 +75,8 @@ export function positionPointLabels(
       line.every((square) => !hasOverlap(square, candidate));
     const candidates = listCandidates(anchor, labelHeight, chart);
     const nearbyCandidates = candidates.slice(0, 6).filter(isFree);
-    labels.push(nearbyCandidates.find(isOffLine) ?? candidates.find(isFree) ?? null);
+    const position = nearbyCandidates.find(isOffLine) ?? candidates.find(isFree);
+    labels.push(position ? { ...position, coversLine: !isOffLine(position) } : null);
   }
   return labels;
 }

@@ -111,7 +111,7 @@ async function visitVenues(page, inspectScreen) {
   await openTab(page, 'Venues');
   await inspectScreen('venues');
   await tapControl(page, /^Northside Gym/);
-  await inspectScreen('venue', { height: 1100 });
+  await inspectScreen('venue', { height: 1250 });
   await tapControl(page, /^Mondays/);
   await inspectScreen('venue-pause-sheet');
   await tapControl(page, 'Close');

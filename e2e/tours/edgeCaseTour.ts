@@ -86,9 +86,10 @@ export async function runEdgeCaseTour(page, inspectScreen) {
   await inspectScreen('edge-write-failed-toast');
   await tapButtons(page, 'Close', 'Discard');
   await openTab(page, 'Dashboard');
+  await expect(page.getByRole('alert')).toBeHidden();
   await inspectScreen('edge-dashboard', { height: 1800 });
   await runDevAction(page, 'Toggle failing reads');
-  await openTab(page, 'Timeline');
-  await tapControl(page, 'Calendar');
+  await openTab(page, 'Venues');
+  await getControl(page, 'Retry').waitFor();
   await inspectScreen('edge-read-failed');
 }

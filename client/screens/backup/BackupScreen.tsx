@@ -25,6 +25,7 @@ export function BackupScreen(): ReactNode {
   const showToast = useToast();
   const isOnboardingComplete = useSetting('isOnboardingComplete');
   const lastBackupLabel = useLastBackupLabel();
+  const [refusal, setRefusal] = useState<string | null>(null);
   const [progress, setProgress] = useState(0);
 
   const backup = useDeviceAction(async (diary) => {
@@ -34,7 +35,13 @@ export function BackupScreen(): ReactNode {
   const staging = useDeviceAction(async ({ adapters }) => {
     setProgress(0);
     const [picked] = await adapters.documentPicker.pickDocuments({ allowsMultiple: false });
-    return picked && stageRestore(adapters, picked, setProgress);
+    if (!picked) return;
+    setRefusal(null);
+    return stageRestore(adapters, picked, setProgress).catch((error: unknown) => {
+      adapters.logError(error);
+      setRefusal(getUserMessage(error, UNREADABLE_MESSAGE));
+      return undefined;
+    });
   }, UNREADABLE_MESSAGE);
 
   const isBusy = backup.isPending || staging.isPending;
@@ -69,13 +76,8 @@ export function BackupScreen(): ReactNode {
           Choose a Laurel backup. You’ll see what it holds before anything changes.
         </Text>
         {staging.isPending && <ProgressBar label="Restore progress" fraction={progress} />}
-        {staging.isError && (
-          <Notice
-            isError
-            icon="alert-circle"
-            title="Nothing was changed"
-            message={getUserMessage(staging.error, UNREADABLE_MESSAGE)}
-          />
+        {refusal !== null && (
+          <Notice isError icon="alert-circle" title="Nothing was changed" message={refusal} />
         )}
         <Button
           variant="outline"

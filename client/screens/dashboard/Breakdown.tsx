@@ -29,14 +29,15 @@ const Name = styled(Row)`
   flex-shrink: 1;
 `;
 
-/** Totals by activity or by tag, most frequent first, each with a bar for its workout count. */
+/** Totals by activity or by tag, most time first, each with a bar for its time. */
 export function Breakdown({ rows }: { rows: BreakdownRow[] }): ReactNode {
   const locale = useLocale();
   const [isExpanded, setIsExpanded] = useState(false);
-  const highestCount = Math.max(...rows.map(({ totals }) => totals.workoutCount));
+  const sortedRows = [...rows].sort((a, b) => b.totals.durationSec - a.totals.durationSec);
+  const longestSec = Math.max(1, ...rows.map(({ totals }) => totals.durationSec));
   return (
     <Column>
-      {(isExpanded ? rows : rows.slice(0, COLLAPSED_COUNT)).map(
+      {(isExpanded ? sortedRows : sortedRows.slice(0, COLLAPSED_COUNT)).map(
         ({ name, totals, leading, color, onPress }) => (
           <RowButton
             key={name}
@@ -53,7 +54,7 @@ export function Breakdown({ rows }: { rows: BreakdownRow[] }): ReactNode {
                 {formatTimeAndDistance(totals, locale)}
               </ShrinkingText>
             </WrappingRow>
-            <Bar fraction={totals.workoutCount / highestCount} color={color} />
+            <Bar fraction={totals.durationSec / longestSec} color={color} />
           </RowButton>
         ),
       )}

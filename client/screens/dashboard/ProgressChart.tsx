@@ -96,7 +96,10 @@ function ProgressPlot({ series, size }: { series: ProgressSeries; size: Size }):
               key={index}
               variant="chart"
               align="center"
-              style={{ left: label.x, top: label.y, minWidth: label.width }}
+              style={[
+                { left: label.x, top: label.y, minWidth: label.width },
+                label.coversLine && { backgroundColor: colors.surface, borderRadius: 4 },
+              ]}
             >
               {texts[index]}
             </ChartLabel>

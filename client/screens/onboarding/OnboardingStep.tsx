@@ -32,7 +32,7 @@ const Dot = styled.View<{ $isCurrent: boolean }>`
 const LogoTile = styled.View`
   align-self: center;
   padding: 8px;
-  border-radius: 36px;
+  border-radius: 28px;
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
@@ -60,11 +60,11 @@ export function OnboardingStep({
   );
   return (
     <Screen key={stepIndex} header={header} footer={footer}>
-      <Column $gap={20}>
+      <Column $gap={isCompact ? 12 : 20}>
         <Highlight>
           <LogoTile>
-            <Wreath size={isCompact ? 88 : 120}>
-              {icon && <Icon name={icon} size={isCompact ? 26 : 34} />}
+            <Wreath size={isCompact ? 64 : 120}>
+              {icon && <Icon name={icon} size={isCompact ? 20 : 34} />}
             </Wreath>
           </LogoTile>
         </Highlight>
@@ -72,7 +72,7 @@ export function OnboardingStep({
           <Text role="heading" variant={isCompact ? 'title' : 'display'} align="center">
             {title}
           </Text>
-          <Text color="textMuted" align="center">
+          <Text variant={isCompact ? 'small' : 'body'} color="textMuted" align="center">
             {message}
           </Text>
         </Column>

@@ -39,7 +39,7 @@ function StreakSummary({ streak }: { streak: Streak }): ReactNode {
             {
               label: `Met in ${year}`,
               value: String(metCount),
-              unit: `of ${metCount + missedCount}`,
+              unit: metCount + missedCount > 0 ? `of ${metCount + missedCount}` : 'weeks',
             },
           ]}
         />

@@ -31,6 +31,7 @@ export function SelectionHeader({
     listWorkoutIds(orm, filter),
   );
   const [isEditing, setIsEditing] = useState(false);
+  const isAllSelected = selectedIds === matchingIds;
   const countLabel = formatCount(selectedIds.length, 'workout', locale);
   const endSelection = (): void => onChange(null);
   useBackButton(endSelection, useIsFocused());
@@ -49,7 +50,12 @@ export function SelectionHeader({
         </Text>
       </Fill>
       <Row $gap={16}>
-        {matchingIds && <LinkButton label="Select all" onPress={() => onChange(matchingIds)} />}
+        {matchingIds && (
+          <LinkButton
+            label={isAllSelected ? 'Select none' : 'Select all'}
+            onPress={() => onChange(isAllSelected ? [] : matchingIds)}
+          />
+        )}
         <Button
           isSmall
           label="Tag"

@@ -5,8 +5,9 @@ import { AreaChart } from '@/components/charts/AreaChart';
 import { IconLabel } from '@/components/IconLabel';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useSettings';
+import { sumValues } from '@/lib/collections';
 import { formatClockTime } from '@/lib/format/dates';
-import { joinParts } from '@/lib/text';
+import { formatDuration } from '@/lib/format/quantities';
 import type { WorkoutDetail } from '@/services/workouts/loadWorkoutDetail';
 import type { Timestamp } from '@/types/time';
 import { ZoneBars } from './ZoneBars';
@@ -33,6 +34,7 @@ export function HeartRateCard({ detail }: { detail: WorkoutDetail }): ReactNode 
   const isApproximate = recordings.some(
     ({ id, isHrApproximate }) => id === workout.hrRecordingId && isHrApproximate,
   );
+  const measuredSec = sumValues(zoneSeconds);
   const formatTime = (time: Timestamp | undefined): string =>
     formatClockTime(time ?? workout.start, workout.utcOffsetSec, locale);
 
@@ -40,7 +42,7 @@ export function HeartRateCard({ detail }: { detail: WorkoutDetail }): ReactNode 
     <TitledCard
       icon="heart"
       title="Heart rate"
-      accessory={joinParts([`Max ${maxHr.bpm}`, maxHr.isEstimated && 'estimated'], ', ')}
+      accessory={maxHr.isEstimated ? `Max ${maxHr.bpm}, estimated` : `Your max ${maxHr.bpm}`}
     >
       <Text variant="small" color="textMuted">
         <Text variant="smallStrong">{effort.headline}</Text> {effort.comparison}
@@ -57,6 +59,12 @@ export function HeartRateCard({ detail }: { detail: WorkoutDetail }): ReactNode 
         />
       )}
       <ZoneBars zoneSeconds={zoneSeconds} />
+      {measuredSec < workout.durationSec / 2 && (
+        <IconLabel
+          icon="info"
+          label={`Heart rate covers only ${formatDuration(measuredSec)} of ${formatDuration(workout.durationSec)}.`}
+        />
+      )}
       {isApproximate && (
         <IconLabel
           icon="info"

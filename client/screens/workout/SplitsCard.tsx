@@ -27,7 +27,7 @@ export function SplitsCard({
   const locale = useLocale();
   const [isExpanded, setIsExpanded] = useState(false);
   // A route whose points share one timestamp has no pace to show.
-  if (splits.length === 0 || splits.some(({ durationSec }) => durationSec <= 0)) return null;
+  if (splits.length < 2 || splits.some(({ durationSec }) => durationSec <= 0)) return null;
 
   const unitLengthM = METRES_PER_UNIT[locale.units];
   const bestPaceSecPerM = Math.min(

@@ -12,10 +12,11 @@ import { useOpenTimeline } from '@/hooks/useAppNavigation';
 import { useLocale } from '@/hooks/useSettings';
 import { useTags } from '@/hooks/useTags';
 import { splitIntoBatches } from '@/lib/collections';
-import { formatClockTime, formatDate } from '@/lib/format/dates';
+import { formatDate } from '@/lib/format/dates';
 import { formatWorkoutFigures } from '@/lib/format/workoutFigures';
 import { joinParts } from '@/lib/text';
 import type { WorkoutListItem } from '@/types/workout';
+import { formatTimeSpan } from './formatTimeSpan';
 
 const Heading = styled.View`
   padding: 4px 4px 0;
@@ -32,9 +33,6 @@ export function WorkoutOverview({ workout }: { workout: WorkoutListItem }): Reac
 
   const figures = formatWorkoutFigures(workout, locale);
   const [mainFigures = [], otherFigures] = splitIntoBatches(figures, 3);
-  const times = [workout.start, workout.end].map((time) =>
-    formatClockTime(time, workout.utcOffsetSec, locale),
-  );
 
   return (
     <Column $gap={8}>
@@ -43,7 +41,11 @@ export function WorkoutOverview({ workout }: { workout: WorkoutListItem }): Reac
           {formatDate(workout.localDate, locale, { length: 'long', hasWeekday: true, today })}
         </Text>
         <Text variant="small" color="textMuted">
-          {joinParts([times.join(' – '), workout.venueName, workout.isEdited && 'Edited'])}
+          {joinParts([
+            formatTimeSpan(workout, locale),
+            workout.venueName,
+            workout.isEdited && 'Edited',
+          ])}
         </Text>
       </Heading>
       <WrappingRow $gap={8}>

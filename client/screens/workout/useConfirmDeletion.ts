@@ -25,7 +25,7 @@ export function useConfirmDeletion({ id, activityType, mediaCount }: WorkoutList
   return () =>
     requestConfirmation({
       title: `Delete this ${ACTIVITIES[activityType].noun}?`,
-      message: `It leaves Laurel with ${annotations}. ${healthStore.displayName} isn’t changed.`,
+      message: `This also removes ${annotations}. ${healthStore.displayName} isn’t changed.`,
       confirmLabel: 'Delete workout',
       isDestructive: true,
       onConfirm: deletion.mutate,
