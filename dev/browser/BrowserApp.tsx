@@ -2,6 +2,7 @@ import { type ReactNode, use } from 'react';
 import { App } from '@/App';
 import { DeviceVideoPlayer } from '@/platform/media/DeviceVideoPlayer';
 import type { NativeViews } from '@/platform/types';
+import type { Timestamp } from '@/types/time';
 import { createDevActions } from '../scenarios/devActions';
 import { parseFixture } from '../scenarios/fixture';
 import { type DevEnvironment, launchScenario } from '../scenarios/launchScenario';
@@ -34,6 +35,16 @@ async function fetchFixture(url: string): Promise<Scenario> {
   return parseFixture(await response.json());
 }
 
+async function loadScenario(parameters: URLSearchParams, createdAt: Timestamp): Promise<Scenario> {
+  const fixtureUrl = parameters.get('fixture');
+  if (fixtureUrl) return fetchFixture(fixtureUrl);
+  const currentTime = Date.parse(parameters.get('currentTime') ?? '') || undefined;
+  return {
+    ...createScenario(parameters.get('scenario') ?? 'demo', currentTime ?? createdAt),
+    currentTime,
+  };
+}
+
 async function launchInBrowser(): Promise<DevEnvironment> {
   showScenarioLinks();
   showStatus('Laurel runs in one tab at a time. Close the other tab to continue here.');
@@ -41,16 +52,12 @@ async function launchInBrowser(): Promise<DevEnvironment> {
   showStatus('Preparing sample data…');
 
   const parameters = new URLSearchParams(location.search);
-  const fixtureUrl = parameters.get('fixture');
   const [pageLoad] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
   const environment = await launchScenario({
     adapters: await createBrowserAdapters(),
     launchKey: location.search,
     forcesCleanStart: parameters.has('scenario') && pageLoad?.type !== 'reload',
-    loadScenario: (createdAt) =>
-      fixtureUrl
-        ? fetchFixture(fixtureUrl)
-        : createScenario(parameters.get('scenario') ?? 'demo', createdAt),
+    loadScenario: (createdAt) => loadScenario(parameters, createdAt),
   });
   showActionButtons(createDevActions(environment));
   showStatus('');

@@ -10,7 +10,7 @@ import {
 import { visitRecap } from './visitRecap';
 
 async function visitOnboarding(page, inspectScreen) {
-  await page.goto('/?scenario=demo');
+  await page.goto('/?scenario=demo&currentTime=2026-10-08T10:00:00Z');
   await getControl(page, 'Allow health access').waitFor({ timeout: 100_000 });
   await inspectScreen('onboarding-access');
   await tapControl(page, 'Allow health access');
