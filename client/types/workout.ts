@@ -102,16 +102,11 @@ export interface Workout extends WorkoutSummary, Corrections {
 }
 
 /** What a list shows of a workout. */
-export interface WorkoutListItem extends RecordingTotals {
+export interface WorkoutListItem extends Omit<
+  WorkoutSummary,
+  'routeRecordingId' | 'hrRecordingId' | 'hrHistogram'
+> {
   id: string;
-  activityType: ActivityType;
-  start: Timestamp;
-  end: Timestamp;
-  utcOffsetSec: number;
-  localDate: LocalDate;
-  weekStart: LocalDate;
-  durationSec: number;
-  deletedInHealth: boolean;
   isEdited: boolean;
   routeThumbnail: string | null;
   tagIds: string[];
