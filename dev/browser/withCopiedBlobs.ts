@@ -1,10 +1,10 @@
-import { type Column, getTableColumns } from 'drizzle-orm';
+import { getTableConfig } from 'drizzle-orm/sqlite-core';
 import * as schema from '@/db/schema';
 import { createId } from '@/lib/createId';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite/types';
 
 const BLOB_COLUMN_NAMES = Object.values(schema)
-  .flatMap((table): Column[] => Object.values(getTableColumns(table)))
+  .flatMap((table) => getTableConfig(table).columns)
   .filter((column) => column.getSQLType() === 'blob')
   .map(({ name }) => name);
 const BLOB_COLUMN_PATTERN = new RegExp(`("\\w+"\\.)?"(${BLOB_COLUMN_NAMES.join('|')})"`, 'g');
@@ -13,7 +13,10 @@ const HEX_PREFIX = createId();
 
 function decodeValue(value: SqlValue): SqlValue {
   if (typeof value !== 'string' || !value.startsWith(HEX_PREFIX)) return value;
-  return Uint8Array.fromHex(value.slice(HEX_PREFIX.length));
+  const hex = value.slice(HEX_PREFIX.length);
+  return new Uint8Array(hex.length / 2).map((_, index) =>
+    parseInt(hex.slice(2 * index, 2 * index + 2), 16),
+  );
 }
 
 /**

@@ -27,7 +27,7 @@ export function readMediaHashes(page) {
           'SHA-256',
           await (await cache.match(url)).arrayBuffer(),
         );
-        return `${url.split('/').at(-1)} ${new Uint8Array(hash).toHex()}`;
+        return `${url.split('/').at(-1)} ${new Uint8Array(hash).join()}`;
       }),
     );
   });
