@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { type ColorName, RADIUS, SIZE } from '@/constants/theme';
+import { type ColorName, MAX_DENSE_FONT_SCALE, RADIUS, SIZE } from '@/constants/theme';
 import { Icon, IconCircle, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 import { ShrinkingText, Text } from './Text';
@@ -124,7 +124,7 @@ export function LinkButton({
 }: Action & { accessibilityLabel?: string }): ReactNode {
   return (
     <LinkTarget aria-label={accessibilityLabel ?? label} onPress={onPress}>
-      <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={1.3}>
+      <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
         {label}
       </Text>
     </LinkTarget>

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import styled, { ThemeProvider } from 'styled-components/native';
-import { HIGHLIGHT_THEME, RADIUS, SPACING } from '@/constants/theme';
+import { HIGHLIGHT_THEME, MAX_DENSE_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Fill, Row } from './Layout';
 import { Text } from './Text';
@@ -35,7 +35,7 @@ function CardHeader({ icon, title, accessory }: CardHeaderProps): ReactNode {
         </Text>
       </Fill>
       {typeof accessory === 'string' ? (
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
           {accessory}
         </Text>
       ) : (

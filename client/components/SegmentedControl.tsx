@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
-import { RADIUS, SIZE } from '@/constants/theme';
+import { MAX_DENSE_FONT_SCALE, RADIUS, SIZE } from '@/constants/theme';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
 
@@ -72,7 +72,7 @@ export function SegmentedControl<Value>({
               <Text
                 variant="captionStrong"
                 color={isSelected ? 'onAccent' : 'text'}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
               >
                 {option.label}
               </Text>

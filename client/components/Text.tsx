@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { type ColorName, type TextVariant, TYPOGRAPHY } from '@/constants/theme';
+import { clampValue } from '@/lib/collections';
 
 export type TextInstance = NativeText;
 
@@ -34,7 +35,7 @@ export function Text({
   return (
     <NativeText
       // As in the system's own styles, large text grows less than small text.
-      maxFontSizeMultiplier={Math.min(Math.max(MAX_SCALED_FONT_SIZE / typography.fontSize, 1), 2)}
+      maxFontSizeMultiplier={clampValue(MAX_SCALED_FONT_SIZE / typography.fontSize, 1, 2)}
       style={[
         typography,
         { color: colors[color], textAlign: align },

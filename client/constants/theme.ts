@@ -123,6 +123,9 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** The largest text scale that a dense layout, such as a table or a toolbar, has room for. */
+export const MAX_DENSE_FONT_SCALE = 1.3;
+
 export const SPACING = { gutter: 16, cardPadding: 20, cardGap: 12 } as const;
 
 export const RADIUS = { card: 24, row: 20, input: 14, full: 999 } as const;

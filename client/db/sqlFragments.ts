@@ -12,3 +12,6 @@ export const TOTALS_COLUMNS = {
 export function buildIdList(ids: readonly string[]): SQL {
   return sql`(select value from json_each(${JSON.stringify(ids)}))`;
 }
+
+/** SQLite treats a negative LIMIT as none. */
+export const NO_LIMIT = -1;

@@ -13,7 +13,7 @@ import type { DateRange, LocalDate } from '@/types/time';
 import type { HrHistogram, Totals, WorkoutFilter } from '@/types/workout';
 import type { Orm } from './database';
 import { tags, workouts, workoutTags } from './schema';
-import { TOTALS_COLUMNS } from './sqlFragments';
+import { NO_LIMIT, TOTALS_COLUMNS } from './sqlFragments';
 import { buildOlderThanCondition, NEWEST_FIRST, type TimelineCursor } from './timelineRepository';
 import { buildFilterCondition } from './workoutFilter';
 
@@ -136,7 +136,7 @@ export async function listHistograms(
       ),
     )
     .orderBy(...NEWEST_FIRST)
-    .limit(page?.limit ?? -1);
+    .limit(page?.limit ?? NO_LIMIT);
   return rows.filter((row): row is DatedHistogram => row.hrHistogram !== null);
 }
 

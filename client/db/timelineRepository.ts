@@ -4,7 +4,7 @@ import type { LocalDate } from '@/types/time';
 import type { Totals, WorkoutFilter, WorkoutListItem } from '@/types/workout';
 import type { Orm } from './database';
 import { media, venues, workouts, workoutTags } from './schema';
-import { TOTALS_COLUMNS } from './sqlFragments';
+import { NO_LIMIT, TOTALS_COLUMNS } from './sqlFragments';
 import { buildFilterCondition } from './workoutFilter';
 
 export const TIMELINE_PAGE_SIZE = 30;
@@ -54,8 +54,6 @@ const LIST_ITEM_COLUMNS = {
 export function buildOlderThanCondition({ localDate, start, id }: TimelineCursor): SQL {
   return sql`(${workouts.localDate}, ${workouts.start}, ${workouts.id}) < (${localDate}, ${start}, ${id})`;
 }
-
-const NO_LIMIT = -1;
 
 function selectListItems(
   orm: Orm,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/theme';
 import type { Size } from '@/lib/route/projection';
 
 const COMPACT_WIDTH = 360;
-const LARGE_FONT_SCALE = 1.3;
 
 /** Returns a view's size, null until its first layout, and the handler for its `onLayout`. */
 export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {
@@ -25,5 +25,5 @@ export function useIsCompact(): boolean {
 
 /** True when text is too large for the layouts that put several figures side by side. */
 export function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  return useWindowDimensions().fontScale > MAX_DENSE_FONT_SCALE;
 }

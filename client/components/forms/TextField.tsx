@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { type ColorName, RADIUS, SIZE, TYPOGRAPHY } from '@/constants/theme';
+import { type ColorName, MAX_DENSE_FONT_SCALE, RADIUS, SIZE, TYPOGRAPHY } from '@/constants/theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Field, type FieldProps } from './Field';
@@ -60,7 +60,12 @@ export function Input({ icon, unit, hasError = false, ...props }: InputProps): R
         {...props}
       />
       {unit !== undefined && (
-        <Text aria-hidden variant="small" color="textMuted" maxFontSizeMultiplier={1.3}>
+        <Text
+          aria-hidden
+          variant="small"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        >
           {unit}
         </Text>
       )}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/theme';
 import { useMeasuredSize } from '@/hooks/useLayout';
 import { useLocale } from '@/hooks/useSettings';
 import { createProjection, panBounds, scaleBounds, type Size } from '@/lib/route/projection';
@@ -68,7 +69,7 @@ function SizedSvgMap({
     <>
       {isInteractive ? <GestureDetector gesture={gesture}>{drawing}</GestureDetector> : drawing}
       <ScaleBar>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
           {scaleBar.label}
         </Text>
         <ScaleLine style={{ width: scaleBar.lengthM / projection.metresPerUnit }} />

@@ -5,7 +5,7 @@ import {
   MAX_WORKOUT_ENERGY_KCAL,
   MAX_WORKOUT_START,
 } from '@/constants/limits';
-import { MS_PER_DAY } from '@/lib/time';
+import { MS_PER_DAY, MS_PER_SEC } from '@/lib/time';
 import type { FileRecording, HrSample } from '@/types/recording';
 import type { Timestamp } from '@/types/time';
 import { calculateRouteDistanceM } from '../route/track';
@@ -78,10 +78,11 @@ export function resolveRecording(raw: RawRecording): Resolution {
   if (!(start >= MIN_START && start < MAX_WORKOUT_START))
     return { status: 'refused', code: 'invalidDate' };
   const end = Math.max(
-    start + Math.max(durationSec, elapsedSec ?? 0) * 1000,
+    start + Math.max(durationSec, elapsedSec ?? 0) * MS_PER_SEC,
     points.at(-1)?.time ?? start,
   );
-  if (end - start > MAX_WORKOUT_DURATION_SEC * 1000) return { status: 'refused', code: 'tooLong' };
+  if (end - start > MAX_WORKOUT_DURATION_SEC * MS_PER_SEC)
+    return { status: 'refused', code: 'tooLong' };
 
   const route = extractRoute(points);
   const deviceDistanceM = roundTotal(summary.distanceM, MAX_WORKOUT_DISTANCE_M, 2);

@@ -6,12 +6,13 @@ import {
   type LocationRegion,
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { MS_PER_MINUTE } from '@/lib/time';
 import type { Coordinate } from '@/types/recording';
 import type { GeofenceTransition } from './types';
 
 export const GEOFENCE_TASK_NAME = 'venue-geofences';
 
-const MAX_POSITION_AGE_MS = 5 * 60 * 1000;
+const MAX_POSITION_AGE_MS = 5 * MS_PER_MINUTE;
 
 interface GeofenceEvent {
   eventType: GeofencingEventType;

@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 import { Column, Fill } from '@/components/Layout';
 import { Ring } from '@/components/Progress';
 import { Text } from '@/components/Text';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/theme';
 import { useLocale } from '@/hooks/useSettings';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import type { FileImportProgress } from '@/services/fileImport/importFiles';
@@ -24,7 +25,7 @@ export function ImportProgress({ completedCount, totalCount }: FileImportProgres
       >
         <Ring size={200} thickness={12} arcs={[arc]}>
           <Text variant="display">{formatNumber(completedCount, locale)}</Text>
-          <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.3}>
+          <Text variant="small" color="textMuted" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
             of {formatCount(totalCount, 'file', locale)}
           </Text>
         </Ring>

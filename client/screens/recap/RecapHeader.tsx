@@ -6,7 +6,7 @@ import { HeaderBar } from '@/components/Header';
 import { CenteredOverlay, Row } from '@/components/Layout';
 import { ChoiceSheet } from '@/components/MenuSheet';
 import { Text } from '@/components/Text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_DENSE_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useToday } from '@/contexts/TodayContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useWorkoutYears } from '@/hooks/useStatistics';
@@ -53,7 +53,7 @@ export function RecapHeader({
       <HeaderBar $justify="space-between">
         <CenteredOverlay>
           {pageCount > 0 && (
-            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
               {pageIndex + 1} of {pageCount}
             </Text>
           )}

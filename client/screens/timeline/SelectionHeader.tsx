@@ -5,6 +5,7 @@ import { HeaderBar } from '@/components/Header';
 import { Fill, Row } from '@/components/Layout';
 import { TagEditorSheet } from '@/components/tags/TagEditorSheet';
 import { Text } from '@/components/Text';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/theme';
 import { useToast } from '@/contexts/ToastContext';
 import { listWorkoutIds } from '@/db/timelineRepository';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -45,7 +46,7 @@ export function SelectionHeader({
     <HeaderBar>
       <IconButton icon="x" label="Stop selecting" onPress={endSelection} />
       <Fill>
-        <Text role="heading" variant="smallStrong" maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant="smallStrong" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
           {formatNumber(selectedIds.length, locale)} selected
         </Text>
       </Fill>

@@ -1,7 +1,7 @@
 // The native module of react-native-health-connect. Payloads follow its Kotlin serializers.
 const CHANGES_PAGE_SIZE = 100;
 
-export const DEFAULT_ORIGIN = 'com.garmin.android.apps.connectmobile';
+const DEFAULT_ORIGIN = 'com.garmin.android.apps.connectmobile';
 export const RECORD_TYPES = [
   'ExerciseSession',
   'HeartRate',

@@ -1,6 +1,6 @@
 import { fitTimestampToUnixMilliseconds } from 'fit-file-parser';
 import { MAX_UTC_OFFSET_SEC } from '@/constants/limits';
-import { getDeviceUtcOffsetSec } from '@/lib/time';
+import { getDeviceUtcOffsetSec, MS_PER_SEC } from '@/lib/time';
 import type { FitMessage } from './messages';
 
 /** A lower FIT timestamp counts seconds since the device was switched on. */
@@ -23,8 +23,10 @@ export function resolveClock(activity: FitMessage<'activity'> | undefined): FitC
 
   if (time < MIN_ABSOLUTE_TIME) {
     // Only the local time is known, so the phone's zone supplies the offset.
-    const utcOffsetSec = getDeviceUtcOffsetSec(localTime - getDeviceUtcOffsetSec(localTime) * 1000);
-    return { correctionMs: localTime - utcOffsetSec * 1000 - time, utcOffsetSec };
+    const utcOffsetSec = getDeviceUtcOffsetSec(
+      localTime - getDeviceUtcOffsetSec(localTime) * MS_PER_SEC,
+    );
+    return { correctionMs: localTime - utcOffsetSec * MS_PER_SEC - time, utcOffsetSec };
   }
 
   const offsetSec =

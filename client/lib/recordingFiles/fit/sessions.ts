@@ -1,3 +1,4 @@
+import { MS_PER_SEC } from '@/lib/time';
 import { countItemsBefore, sliceByTime, sortByTime } from '../../timeSeries';
 import { parseActivityType } from '../activityTypes';
 import type { DeviceSummary, RawRecording, TimedPoint } from '../types';
@@ -47,7 +48,7 @@ function findLegs(
   const lastLeg = legs.at(-1);
   if (!lastLeg) return [{ time: -Infinity, session: { sport, sub_sport } }];
 
-  const end = lastLeg.time + (lastLeg.session.total_elapsed_time ?? Infinity) * 1000;
+  const end = lastLeg.time + (lastLeg.session.total_elapsed_time ?? Infinity) * MS_PER_SEC;
   const hasUnfinishedLeg = isDamaged && (points.at(-1)?.time ?? 0) > end + MIN_UNFINISHED_LEG_MS;
   return hasUnfinishedLeg ? [...legs, { time: end + 1, session: { sport, sub_sport } }] : legs;
 }

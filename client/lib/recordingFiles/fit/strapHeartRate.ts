@@ -1,3 +1,4 @@
+import { MS_PER_SEC } from '@/lib/time';
 import type { HrSample } from '@/types/recording';
 import { sortByTime } from '../../timeSeries';
 import type { FitMessage } from './messages';
@@ -44,7 +45,7 @@ export function expandStrapHeartRate(messages: FitMessage<'hr'>[]): HrSample[] {
     if (clockOffsetSec === undefined) continue;
 
     for (const [index, tick] of ticks.entries()) {
-      const time = Math.floor(clockOffsetSec + tick / TICKS_PER_SEC) * 1000;
+      const time = Math.floor(clockOffsetSec + tick / TICKS_PER_SEC) * MS_PER_SEC;
       const bpm = message.filtered_bpm?.[index];
       if (bpm && time !== samples.at(-1)?.time) samples.push({ time, bpm });
     }

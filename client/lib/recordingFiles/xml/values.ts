@@ -1,3 +1,4 @@
+import { MS_PER_SEC } from '@/lib/time';
 import type { Timestamp } from '@/types/time';
 
 const DATE_TIME =
@@ -29,7 +30,7 @@ export function parseTime(text: string | undefined): Timestamp | undefined {
   if (isPastMonthEnd) return NaN;
   const timeOfDaySec =
     Number(match[4]) * 3600 + Number(match[5]) * 60 + (parseNumber(match[6]) ?? 0);
-  return midnight + Math.round((timeOfDaySec - getOffsetSec(match)) * 1000);
+  return midnight + Math.round((timeOfDaySec - getOffsetSec(match)) * MS_PER_SEC);
 }
 
 /** Returns null for `Z` and `+00:00`, which apps write wherever the workout happened. */

@@ -1,10 +1,11 @@
 import { nanoid } from 'nanoid/non-secure';
 import { getChanges } from 'react-native-health-connect';
 import { z } from 'zod/v3';
+import { MS_PER_DAY } from '@/lib/time';
 import type { Timestamp } from '@/types/time';
 import type { HealthWorkout, WorkoutPage } from '../types';
 
-const CLOCK_SKEW_MARGIN_MS = 24 * 3600 * 1000;
+const CLOCK_SKEW_MARGIN_MS = MS_PER_DAY;
 
 export const cursorSchema = z.object({
   readId: z.string(),

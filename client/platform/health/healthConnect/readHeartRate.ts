@@ -1,10 +1,11 @@
+import { MS_PER_HOUR } from '@/lib/time';
 import { selectHeartRateSource } from '../details';
 import type { HeartRateResult } from '../types';
 import { createTimeRangeFilter, parseInterval, readAllRecords } from './records';
 import type { Session } from './session';
 
 // The filter compares a record's start, and one record can hold an hour of samples.
-const LOOKBACK_MS = 3600 * 1000;
+const LOOKBACK_MS = MS_PER_HOUR;
 
 /** Reads every origin, because a watch's app often measures a session that another app records. */
 export async function readHeartRate(session: Session): Promise<HeartRateResult> {
